@@ -1,0 +1,118 @@
+import { LIMITS } from '../limits';
+import { describeMarks } from '../milestones/marks';
+import type { Milestone } from '../milestones/milestone';
+import { ownPhotos, type OwnUploads, readPhotoUrls } from '../milestones/record-form';
+import { type Amount, formatAmount, readAmount } from '../money';
+import { type Act, amend, type Change, type Notice, tell, unchanged } from '../orders/change';
+import type { Order } from '../orders/order';
+import { objectionTo } from '../orders/permissions';
+import { managersOf, manages } from '../orders/visibility';
+import { type FormReading, formValue, readForm } from '../reading';
+import { ACCESS_DENIED, idTaken, Refusal, refuseOn } from '../refusal';
+import { readRequiredText } from '../text';
+import { type Fault, faultName } from './fault';
+
+export interface FaultForm {
+  description: string;
+  photoUrls: string[];
+  estCost?: string | null;
+}
+
+export type FaultContent = Pick<Fault, 'description' | 'photoUrls' | 'estCost'>;
+
+export function readFaultForm(form: FaultForm): FormReading<FaultContent> {
+  return readForm<FaultContent>({
+    description: readRequiredText(form.description, 'Describe the fault'),
+    photoUrls: readPhotoUrls(form.photoUrls),
+    estCost: form.estCost?.trim() ? readAmount(form.estCost) : { value: null },
+  });
+}
+
+function newFault(id: string, order: Order, { actor, now }: Act, content: FaultContent): Fault {
+  return {
+    id,
+    orderId: order.id,
+    milestoneId: null,
+    raisedBy: actor.id,
+    raisedByName: actor.displayName,
+    raisedRole: actor.role,
+    ...content,
+    status: content.estCost === null ? 'open' : 'awaiting_customer',
+    draft: false,
+    customerNote: null,
+    createdAt: now,
+    resolvedAt: null,
+  };
+}
+
+export function askAboutRepair(order: Order, act: Act, fault: Fault, cost: Amount): Notice {
+  const price = formatAmount(cost, act.yard.currency);
+  const question = `approve or reject the repair of ${faultName(fault)} at ${price}`;
+  return tell(order.customerId, order, 'Repair needs your decision', question);
+}
+
+export function raiseFault(
+  order: Order,
+  act: Act,
+  form: FaultForm & { id: string },
+  uploads: OwnUploads,
+): Change {
+  refuseOn(objectionTo('raise_fault', order, act.actor));
+  const byManager = manages(act.actor, order);
+  const fault = newFault(form.id, order, act, formValue(readFaultForm(form)));
+  if (fault.estCost !== null && !byManager) throw new Refusal(ACCESS_DENIED);
+  ownPhotos(fault, uploads);
+
+  const stored = order.faults.find(({ id }) => id === fault.id);
+  if (stored) {
+    const same =
+      stored.raisedBy === fault.raisedBy &&
+      stored.description === fault.description &&
+      stored.photoUrls.join() === fault.photoUrls.join() &&
+      // A fault raised without a cost may have been given one since.
+      (fault.estCost === null || stored.estCost === fault.estCost);
+    if (!same) throw new Refusal(idTaken('fault'));
+    return unchanged(order);
+  }
+
+  const deed = `raised the fault ${faultName(fault)}`;
+  const otherSide = byManager ? order.customerId : managersOf(order);
+  const notice =
+    fault.estCost === null
+      ? tell(otherSide, order, 'Fault raised', `${act.actor.displayName} ${deed}`)
+      : askAboutRepair(order, act, fault, fault.estCost);
+  return {
+    order: amend(order, act, { faults: [...order.faults, fault] }, deed, fault.id),
+    notices: [notice],
+  };
+}
+
+/** Adds the draft fault that a Damaged gate-in opens, unless that record already has its fault. */
+export function withDamageDraft(change: Change, act: Act, record: Milestone): Change {
+  const { order } = change;
+  const opened = order.faults.some((fault) => fault.milestoneId === record.id);
+  if (record.condition !== 'damaged' || opened) return change;
+
+  const findings = [...describeMarks(record.marks), record.description].filter(Boolean).join('. ');
+  // The record keeps the whole text, so the draft can be cut to a fault's length.
+  const description = Array.from(findings || 'Damaged at gate-in')
+    .slice(0, LIMITS.textLength)
+    .join('');
+  const content = { description, photoUrls: record.photoUrls, estCost: null };
+  const draft = {
+    ...newFault(act.newId(), order, act, content),
+    milestoneId: record.id,
+    draft: true,
+  };
+  const alert = 'a draft fault is waiting for you to send on or discard';
+  return {
+    order: amend(
+      order,
+      act,
+      { faults: [...order.faults, draft] },
+      'opened a draft fault',
+      draft.id,
+    ),
+    notices: [...change.notices, tell(managersOf(order), order, 'Damaged at gate-in', alert)],
+  };
+}

@@ -1,0 +1,66 @@
+import { LIMITS } from './limits';
+import type { Reading } from './reading';
+
+const ARABIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
+const SEPARATORS = /[\s\u00AD\u200B-\u200F\u202A-\u202E\u2060\u2010-\u2015\u2212\-.,:/·[\]()]/g;
+const LATIN_ACCENTS = /[\u0300-\u036F]/g;
+
+export function characterCount(text: string): number {
+  return Array.from(text).length;
+}
+
+export function tidyText(typed: string): string {
+  return typed.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+}
+
+export function oneLine(typed: string): string {
+  return typed.replace(/\s+/g, ' ');
+}
+
+/** Full-width and Arabic digits, as other keyboards type them, become 0 to 9. */
+export function plainCharacters(typed: string): string {
+  return typed.normalize('NFKC').replace(ARABIC_DIGITS, (digit) => `${digit.charCodeAt(0) % 16}`);
+}
+
+export function dropSeparators(text: string): string {
+  return text.replace(SEPARATORS, '');
+}
+
+/** The form in which both sides of a search are compared: no case, accents or separators. */
+export function searchKey(text: string): string {
+  const unaccented = plainCharacters(text).normalize('NFD').replace(LATIN_ACCENTS, '');
+  return dropSeparators(unaccented).toLowerCase();
+}
+
+export function readText(
+  typed: string | null | undefined,
+  limit: number = LIMITS.textLength,
+): Reading<string> {
+  const value = tidyText(typed ?? '');
+  return characterCount(value) > limit ? { problem: `Use at most ${limit} characters` } : { value };
+}
+
+export function readOptionalText(
+  typed: string | null | undefined,
+  limit?: number,
+): Reading<string | null> {
+  const text = readText(typed, limit);
+  return text.value === '' ? { value: null } : text;
+}
+
+export function readRequiredText(
+  typed: string | null | undefined,
+  whenMissing: string,
+  limit?: number,
+): Reading<string> {
+  const text = readText(typed, limit);
+  return text.value === '' ? { problem: whenMissing } : text;
+}
+
+export function readReason(typed: string): Reading<string> {
+  return readRequiredText(typed, 'Give a reason');
+}
+
+export function countOf(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
