@@ -6,7 +6,7 @@ export * from './faults/raising';
 export * from './faults/repairs';
 export * from './limits';
 export * from './milestones/correcting';
-export * from './milestones/marks';
+export * from './milestones/describe';
 export * from './milestones/milestone';
 export * from './milestones/record-form';
 export * from './milestones/recording';

@@ -1,7 +1,7 @@
 import type { ContainerType } from './containers';
 import { LIMITS } from './limits';
-import { type Amount, fromMinor, toMinor } from './money';
-import type { Reading } from './reading';
+import { type Amount, fromMinor, readAmount, toMinor } from './money';
+import { type FormReading, readForm, type Reading } from './reading';
 import type { Objection } from './refusal';
 import { plainCharacters } from './text';
 
@@ -44,4 +44,11 @@ export function readStorageDays(typed: string | number | null | undefined): Read
   return /^\d+$/.test(text) && value >= 1 && value <= LIMITS.storageDays
     ? { value }
     : { problem: `Storage is a whole number of days from 1 to ${LIMITS.storageDays}` };
+}
+
+export function readRates(typed: Rates): FormReading<Rates> {
+  return readForm<Rates>({
+    basePrice: readAmount(typed.basePrice),
+    perDayStorage: readAmount(typed.perDayStorage),
+  });
 }

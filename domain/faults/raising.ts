@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import { describeMarks } from '../milestones/marks';
+import { describeMarks } from '../milestones/describe';
 import type { Milestone } from '../milestones/milestone';
 import { ownPhotos, type OwnUploads, readPhotoUrls } from '../milestones/record-form';
 import { type Amount, formatAmount, readAmount } from '../money';

@@ -16,16 +16,13 @@ import {
 import { readText } from '../text';
 import type { Instant } from '../time';
 import { FACT_NAMES, MILESTONE_NAMES, theMilestone } from '../words';
-import type { Milestone, RecordFacts } from './milestone';
+import { type Fact, FACTS, type Milestone, type RecordFacts } from './milestone';
 import { readTag } from './record-form';
 import { endorse } from './recording';
 import { standingRecords } from './sequence';
 import { correctedTimeProblem } from './timing';
 
 export type CorrectionForm = Partial<RecordFacts> & { reason: string };
-type Fact = keyof RecordFacts;
-
-const FACTS = Object.keys(FACT_NAMES) as Fact[];
 
 export function correctableFacts(record: Pick<Milestone, 'type'>): Fact[] {
   return record.type === 'gate_in' ? FACTS : ['occurredAt'];

@@ -58,6 +58,16 @@ export interface RecordFacts {
   yardSlot: string | null;
 }
 
+export type Fact = keyof RecordFacts;
+export const FACTS: Fact[] = [
+  'occurredAt',
+  'condition',
+  'description',
+  'sealNo',
+  'truckPlate',
+  'yardSlot',
+];
+
 /** Who touched a record after it was made, when and why. */
 export interface Endorsement {
   byId: string;

@@ -1,0 +1,107 @@
+import { hash, randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import {
+  ACCESS_DENIED,
+  DAY,
+  maySeePhoto,
+  notFound,
+  Refusal,
+  shiftInstant,
+  type Viewer,
+} from '@/domain';
+import type { Backend } from '../backend';
+import { type DevelopedPhoto, developPhoto } from './develop';
+import {
+  incomingFolder,
+  type PhotoSize,
+  readPhoto,
+  removePhoto,
+  sweepIncoming,
+  writePhoto,
+} from './files';
+import { deleteUnattached, findUpload, insertUpload, type Upload } from './sql';
+import { photoUrlOf } from './urls';
+
+const UNATTACHED_LIFETIME = 7 * DAY;
+
+/** Writes the bytes of an upload to the path that it is given. */
+type Delivery = (path: string) => Promise<void>;
+
+async function putOnDisk(
+  root: string,
+  mediaId: string,
+  deliver: Delivery,
+): Promise<DevelopedPhoto> {
+  const path = join(await incomingFolder(root), mediaId);
+  try {
+    await deliver(path);
+    const developed = await developPhoto(path);
+    await writePhoto(root, mediaId, developed);
+    return developed;
+  } finally {
+    await rm(path, { force: true });
+  }
+}
+
+/** The files are on disk before the row commits, so an acknowledged photo is never missing. */
+export async function storePhoto(
+  backend: Backend,
+  uploader: Viewer,
+  deliver: Delivery,
+): Promise<{ url: string; sha256: string }> {
+  await backend.rateLimits.spend({ uploads: uploader.id });
+  const id = randomUUID();
+  const { photo, contentType } = await putOnDisk(backend.settings.MEDIA_DIR, id, deliver).catch(
+    (err: unknown) => {
+      if (err instanceof Refusal) throw err;
+      backend.log.error({ err }, 'A photo could not be written to MEDIA_DIR');
+      throw new Refusal({
+        code: 'unavailable',
+        message: 'The server cannot store photos just now',
+      });
+    },
+  );
+  const sha256 = hash('sha256', photo);
+  await insertUpload(backend.db, {
+    id,
+    uploadedBy: uploader.id,
+    contentType,
+    sha256,
+    createdAt: backend.now(),
+  });
+  return { url: photoUrlOf(id), sha256 };
+}
+
+async function mayOpen(
+  { ledger }: Backend,
+  viewer: Viewer,
+  mediaId: string,
+  upload: Upload,
+): Promise<boolean> {
+  if (upload.orderIds.length === 0) return upload.uploadedBy === viewer.id;
+  const orders = await Promise.all(upload.orderIds.map(ledger.load));
+  return orders.some((stored) => stored && maySeePhoto(viewer, stored.order, photoUrlOf(mediaId)));
+}
+
+export async function openPhoto(
+  backend: Backend,
+  viewer: Viewer,
+  mediaId: string,
+  size: PhotoSize,
+): Promise<{ bytes: Buffer<ArrayBuffer>; contentType: string }> {
+  const upload = await findUpload(backend.db, mediaId);
+  if (!upload) throw new Refusal(notFound('photo'));
+  if (!(await mayOpen(backend, viewer, mediaId, upload))) throw new Refusal(ACCESS_DENIED);
+  return {
+    bytes: await readPhoto(backend.settings.MEDIA_DIR, mediaId, size),
+    contentType: size === 'photo' ? upload.contentType : 'image/jpeg',
+  };
+}
+
+export async function removeUnattachedPhotos({ db, now, settings }: Backend): Promise<void> {
+  for (const mediaId of await deleteUnattached(db, shiftInstant(now(), -UNATTACHED_LIFETIME))) {
+    await removePhoto(settings.MEDIA_DIR, mediaId);
+  }
+  await sweepIncoming(settings.MEDIA_DIR, Date.parse(now()) - DAY);
+}

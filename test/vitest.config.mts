@@ -1,0 +1,16 @@
+import { join } from 'node:path';
+import { defineConfig } from 'vitest/config';
+
+const root = join(import.meta.dirname, '..');
+
+export default defineConfig({
+  root,
+  cacheDir: '.cache/vite',
+  resolve: { alias: { '@': root } },
+  test: {
+    include: ['test/{domain,backend,app}/**/*.test.ts'],
+    globalSetup: 'test/support/template.ts',
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
