@@ -1,9 +1,13 @@
 import { userInfo } from 'node:os';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { isOutage } from './errors';
 
 // pg reads its default user from $USER, which service managers often leave unset.
 pg.defaults.user ??= userInfo().username;
+
+/** A database that is silent for this long counts as down, so that no request hangs on it. */
+const PATIENCE = 5_000;
 
 /** The pool, or one connection of it inside a transaction. */
 export type Db = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
@@ -13,7 +17,7 @@ export function connectionOptions(connectionString: string): pg.ClientConfig {
   return {
     connectionString,
     application_name: 'gatetally',
-    connectionTimeoutMillis: 5_000,
+    connectionTimeoutMillis: PATIENCE,
     keepAlive: true,
   };
 }
@@ -23,10 +27,13 @@ export function connectDatabase(url: string, onLost: (error: Error) => void): Da
   const pool = new pg.Pool({
     ...connectionOptions(url),
     options: '-c jit=off',
+    query_timeout: PATIENCE,
+    // A transaction whose process was cut off must not hold its locks until TCP notices.
+    idle_in_transaction_session_timeout: 120_000,
     idleTimeoutMillis: 300_000,
   });
-  // A connection that is cut emits an error on the pool when idle, and on itself when in use.
-  pool.on('error', onLost);
+  // A connection that is cut emits an error on itself, and when idle on the pool as well.
+  pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', onLost));
   return drizzle(pool, { casing: 'snake_case' });
 }
@@ -37,10 +44,17 @@ export async function inTransaction<T>(
   work: (db: Db) => Promise<T>,
 ): Promise<T> {
   const client = await database.$client.connect();
-  const db = drizzle(client, { casing: 'snake_case' });
+  let reusable = true;
   try {
-    return await db.transaction(() => work(db));
+    await client.query('begin');
+    const result = await work(drizzle(client, { casing: 'snake_case' }));
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    // Closing a connection rolls back too, without waiting on a database that may be silent.
+    reusable = !isOutage(error) && (await client.query('rollback').then(Boolean, () => false));
+    throw error;
   } finally {
-    client.release();
+    client.release(!reusable);
   }
 }

@@ -2,13 +2,16 @@ import { join } from 'node:path';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Logger, runMigrations } from 'graphile-worker';
+import pg from 'pg';
 import type { Database } from './connect';
 
 // The build copies this folder to the side of the bundle.
 const MIGRATIONS = join(__dirname, 'migrations');
 
 /** Brings the schema up to date. Processes that start together take turns. */
-export async function migrateDatabase({ $client: pgPool }: Database): Promise<void> {
+export async function migrateDatabase(database: Database): Promise<void> {
+  // A migration, and the wait for another process's, may take longer than a request's query may.
+  const pgPool = new pg.Pool({ ...database.$client.options, query_timeout: undefined });
   const client = await pgPool.connect();
   try {
     await client.query(`select pg_advisory_lock(hashtext('gatetally migrations'))`);
@@ -16,6 +19,7 @@ export async function migrateDatabase({ $client: pgPool }: Database): Promise<vo
     await runMigrations({ pgPool, logger: new Logger(() => () => undefined) });
   } finally {
     // Closing the connection gives up the lock.
-    client.release(true);
+    client.release();
+    await pgPool.end();
   }
 }
