@@ -22,20 +22,34 @@ export function connectionOptions(connectionString: string): pg.ClientConfig {
   };
 }
 
+function openPool(config: pg.PoolConfig, onLost: (error: Error) => void): Database {
+  const pool = new pg.Pool(config);
+  // A connection that is cut emits an error on itself, and when idle on the pool as well.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', onLost));
+  return drizzle(pool, { casing: 'snake_case' });
+}
+
 export function connectDatabase(url: string, onLost: (error: Error) => void): Database {
-  // Compiling a plan to machine code takes longer than running any of our queries.
-  const pool = new pg.Pool({
+  const config = {
     ...connectionOptions(url),
+    // Compiling a plan to machine code takes longer than running any of our queries.
     options: '-c jit=off',
     query_timeout: PATIENCE,
     // A transaction whose process was cut off must not hold its locks until TCP notices.
     idle_in_transaction_session_timeout: 120_000,
     idleTimeoutMillis: 300_000,
-  });
-  // A connection that is cut emits an error on itself, and when idle on the pool as well.
-  pool.on('error', () => undefined);
-  pool.on('connect', (client) => client.on('error', onLost));
-  return drizzle(pool, { casing: 'snake_case' });
+  };
+  return openPool(config, onLost);
+}
+
+/** Runs work that may take far longer than a request, on connections of its own. */
+export async function withoutTimeLimit(
+  database: Database,
+  work: (database: Database) => Promise<void>,
+): Promise<void> {
+  const patient = openPool({ ...database.$client.options, query_timeout: 0 }, () => undefined);
+  await work(patient).finally(() => patient.$client.end());
 }
 
 /** Unlike drizzle's own transaction, this one exposes its connection, which `select` needs. */
