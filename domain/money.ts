@@ -6,10 +6,13 @@ export type Amount = string;
 
 const LARGEST_MINOR = 9_999_999_999_99;
 const AMBIGUOUS = /^([1-9]\d{0,2})[.,](\d{3})$/;
+/** Only at either end: in `12€50` the sign stands for the decimal point. */
+const OUTER_SIGNS = /^[\s+$£¥\u20A0-\u20BF]+|[$£¥\u20A0-\u20BF]$/g;
+const RAISED_DIGIT = /[¹²³⁰⁴-⁹]/;
 const SPELLINGS = [
   /^(\d*)(?:[.,](\d{0,2}))?$/,
   /^([1-9]\d{0,2}(?:[ '’]\d{3})+)(?:[.,](\d{1,2}))?$/,
-  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{1,2}))?$/,
+  /^([1-9]\d{0,2}(?:,\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d{1,2}))?$/,
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d{1,2}))?$/,
 ];
 
@@ -24,11 +27,14 @@ export function fromMinor(minor: number): Amount {
 
 export function readAmount(typed: string): Reading<Amount> {
   const text = plainCharacters(typed)
-    .replace(/[$€£¥]/g, '')
-    .replace(/\u066B/g, '.')
-    .trim();
+    .trim()
+    .replace(OUTER_SIGNS, '')
+    .trim()
+    .replace(/[\u066B。]/g, '.')
+    .replace(/\u066C/g, ' ')
+    .replace(/(\d[.,])[-–—]$/, (_, whole: string) => `${whole}00`);
   if (!/\d/.test(text)) return { problem: 'Enter an amount, such as 800 or 800.50' };
-  if (/^[-−–(]/.test(text)) return { problem: 'An amount cannot be negative' };
+  if (/^[-−–(]|[-−]$/.test(text)) return { problem: 'An amount cannot be negative' };
 
   const ambiguous = AMBIGUOUS.exec(text);
   if (ambiguous) {
@@ -37,7 +43,8 @@ export function readAmount(typed: string): Reading<Amount> {
   }
 
   const match = SPELLINGS.map((spelling) => spelling.exec(text)).find(Boolean);
-  if (!match) return { problem: 'Use digits and at most two decimals, such as 1200.50' };
+  if (!match || RAISED_DIGIT.test(typed))
+    return { problem: 'Use digits and at most two decimals, such as 1200.50' };
   const [, whole = '', cents = ''] = match;
   const minor = Number(whole.replace(/\D/g, '') + cents.padEnd(2, '0'));
   return minor > LARGEST_MINOR

@@ -2,24 +2,29 @@ import { LIMITS } from './limits';
 import type { Reading } from './reading';
 
 const ARABIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
-const SEPARATORS = /[\s\u00AD\u200B-\u200F\u202A-\u202E\u2060\u2010-\u2015\u2212\-.,:/·[\]()]/g;
-const LATIN_ACCENTS = /[\u0300-\u036F]/g;
+const INVISIBLE = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+const SEPARATORS = /[\s\u2010-\u2015\u2212\-.,:/·#'‘’"“”[\]()]/g;
+const ACCENTS_AND_VOWEL_MARKS = /[\u0300-\u036F\u064B-\u0655]/g;
 
 export function characterCount(text: string): number {
   return Array.from(text).length;
 }
 
 export function tidyText(typed: string): string {
-  return typed.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+  const blank = plainCharacters(typed).trim() === '';
+  return blank ? '' : typed.normalize('NFC').replace(/\r\n?/g, '\n').trim();
 }
 
 export function oneLine(typed: string): string {
   return typed.replace(/\s+/g, ' ');
 }
 
-/** Full-width and Arabic digits, as other keyboards type them, become 0 to 9. */
+/** Full-width and Arabic digits become 0 to 9, and the invisible marks that pasting brings go. */
 export function plainCharacters(typed: string): string {
-  return typed.normalize('NFKC').replace(ARABIC_DIGITS, (digit) => `${digit.charCodeAt(0) % 16}`);
+  return typed
+    .normalize('NFKC')
+    .replace(INVISIBLE, '')
+    .replace(ARABIC_DIGITS, (digit) => `${digit.charCodeAt(0) % 16}`);
 }
 
 export function dropSeparators(text: string): string {
@@ -28,8 +33,9 @@ export function dropSeparators(text: string): string {
 
 /** The form in which both sides of a search are compared: no case, accents or separators. */
 export function searchKey(text: string): string {
-  const unaccented = plainCharacters(text).normalize('NFD').replace(LATIN_ACCENTS, '');
-  return dropSeparators(unaccented).toLowerCase();
+  const unaccented = plainCharacters(text).normalize('NFD').replace(ACCENTS_AND_VOWEL_MARKS, '');
+  // Upper case unites ß with ss and ı with i. Lower case then writes a last sigma its own way.
+  return dropSeparators(unaccented).toUpperCase().toLowerCase().replace(/ς/g, 'σ');
 }
 
 export function readText(
