@@ -2,10 +2,11 @@ import { getCountries } from 'libphonenumber-js/min';
 import { z } from 'zod';
 import type { Yard } from '@/domain';
 
+/** An abbreviation will not do: Intl takes BST for Dhaka, and PostgreSQL's CET has no summer. */
 function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
-    return true;
+    return timeZone.includes('/') || timeZone.toUpperCase() === 'UTC';
   } catch {
     return false;
   }
@@ -15,10 +16,11 @@ const schema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   JWT_SECRET: z.string().min(32, 'must be 32 characters or more'),
   SMTP_URL: z.string().regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
-  MAIL_FROM: z.string(),
+  MAIL_FROM: z.string().includes('@', 'must hold an address such as yard@example.com'),
   MEDIA_DIR: z.string(),
   PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
+    .url({ protocol: /^https?$/, abort: true, error: 'must be an http:// or https:// address' })
+    .refine((url) => new URL(url).pathname === '/', 'must have no path after the host')
     .transform((url) => new URL(url).origin),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(8080),

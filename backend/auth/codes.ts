@@ -1,7 +1,8 @@
 import { createHmac, randomInt } from 'node:crypto';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { MINUTE, shiftInstant } from '@/domain';
+import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
+import { MINUTE, shiftInstant, type User } from '@/domain';
 import type { Backend } from '../backend';
+import type { Db } from '../db/connect';
 import { signInCodes } from '../db/schema';
 
 export const CODE_MINUTES = 10;
@@ -27,6 +28,12 @@ export async function issueCode(backend: Backend, address: string): Promise<stri
     .values({ address, ...fresh })
     .onConflictDoUpdate({ target: signInCodes.address, set: fresh });
   return code;
+}
+
+/** A code's row holds its address, which must not outlive a deleted account. */
+export async function forgetCodesOf(db: Db, { email, phone }: User): Promise<void> {
+  const addresses = [email, phone].filter((address) => address !== null);
+  await db.delete(signInCodes).where(inArray(signInCodes.address, addresses));
 }
 
 /** Spends one try, or all that are left if the code is right, so that it works only once. */

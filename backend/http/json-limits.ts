@@ -5,6 +5,9 @@ import { SERVER_LIMITS } from '../limits';
 
 const { jsonBytes, jsonDepth } = SERVER_LIMITS;
 
+/** Stops short of the parameters, since an upload's random boundary can spell "json". */
+const JSON_TYPE = /^[^;]*json/i;
+
 function refuseSize(): never {
   throw new Refusal({
     code: 'too_large',
@@ -29,7 +32,7 @@ async function checkDepth(c: Context): Promise<void> {
 const limitStream = bodyLimit({ maxSize: jsonBytes, onError: refuseSize });
 
 export const limitJson: MiddlewareHandler = async (c, next) => {
-  if (!c.req.header('content-type')?.toLowerCase().includes('json')) return next();
+  if (!JSON_TYPE.test(c.req.header('content-type') ?? '')) return next();
   if (c.req.header('transfer-encoding')) return limitStream(c, () => checkDepth(c).then(next));
 
   // bodyLimit would wrap this body in a web stream too, which costs more than the request itself.

@@ -8,6 +8,7 @@ import {
   refuseOn,
   type User,
 } from '@/domain';
+import { forgetCodesOf } from '../auth/codes';
 import { endSessionsOf, SIGN_IN_AGAIN } from '../auth/sessions';
 import type { Backend } from '../backend';
 import { type Db, inTransaction } from '../db/connect';
@@ -51,6 +52,7 @@ export function deleteAccount(backend: Backend, caller: User): Promise<void> {
     const user = await lockCaller(db, caller);
     refuseOn(objectionToDeletingAccount(user, await hasBusinessInHand(db, user.id)));
     await eraseUser(db, user.id);
+    await forgetCodesOf(db, user);
     await clearNotifications(db, user.id);
     await endSessionsOf(db, user.id);
   });

@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { WebSocket } from 'ws';
 import { plainPhoto } from './photos';
 
+export const JSON_TYPE = { 'content-type': 'application/json' };
+
 /** Calls the API over HTTP as one person, or with no token as nobody. */
 export class Caller {
   constructor(
@@ -14,16 +16,25 @@ export class Caller {
     return this.user.id;
   }
 
+  /** The same person, calling another server. */
+  at(origin: string) {
+    return new Caller(origin, this.token, this.user);
+  }
+
   /** `path` is under /api. A FormData body goes as multipart, any other as JSON. */
-  async call(method: string, path: string, body?) {
-    const json = body !== undefined && !(body instanceof FormData);
+  call(method: string, path: string, body?, headers = {}) {
+    return body === undefined || body instanceof FormData
+      ? this.send(method, path, body, headers)
+      : this.send(method, path, JSON.stringify(body), { ...JSON_TYPE, ...headers });
+  }
+
+  /** Sends the body exactly as given. */
+  async send(method: string, path: string, body, headers = {}) {
     const response = await fetch(`${this.origin}/api${path.replace(/^\/api/, '')}`, {
       method,
-      headers: {
-        ...(this.token && { authorization: `Bearer ${this.token}` }),
-        ...(json && { 'content-type': 'application/json' }),
-      },
-      body: json ? JSON.stringify(body) : body,
+      headers: { ...(this.token && { authorization: `Bearer ${this.token}` }), ...headers },
+      body,
+      duplex: 'half',
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const isJson = response.headers.get('content-type')?.includes('json');
@@ -46,8 +57,8 @@ export class Caller {
     return (await this.ok('POST', '/media', photoForm(bytes ?? (await plainPhoto())))).url;
   }
 
-  /** Opens the socket and waits for `ready`. Later events collect in `events`. */
-  async listen() {
+  /** Opens the socket and says nothing. */
+  async connect() {
     const socket = new WebSocket(`${this.origin.replace('http', 'ws')}/api/events`);
     const closed = new Promise<number>((resolve) => socket.on('close', resolve));
     const events = [];
@@ -56,9 +67,15 @@ export class Caller {
       if (!event.serverTime) events.push(event);
     });
     await once(socket, 'open');
-    socket.send(JSON.stringify({ token: this.token }));
-    await Promise.race([once(socket, 'message'), closed]);
     return { socket, events, closed };
+  }
+
+  /** Opens the socket and waits for `ready`. Later events collect in `events`. */
+  async listen() {
+    const line = await this.connect();
+    line.socket.send(JSON.stringify({ token: this.token }));
+    await Promise.race([once(line.socket, 'message'), line.closed]);
+    return line;
   }
 }
 

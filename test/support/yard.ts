@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { hashPassword } from '@/backend/auth/passwords';
 import { createLog } from '@/backend/log';
+import { broadcast } from '@/backend/realtime/broadcast';
 import { startServer } from '@/backend/server';
 import { readSettings } from '@/backend/settings';
 import { createUser, setPasswordHash, updateUser } from '@/backend/users/sql';
@@ -136,6 +138,23 @@ export async function openYard({ env = {}, outside = {}, webAppDir = undefined }
     });
   }
 
+  const servers = [server];
+
+  /** Starts another server on the same database and photo folder. */
+  async function addServer() {
+    servers.push(await startServer(settings, services));
+    return servers.at(-1);
+  }
+
+  /** Resolves once these sockets have had every event sent so far: events arrive in order. */
+  async function caughtUp(...lines) {
+    const marked = lines.map(async ({ socket, events }) => {
+      while (!events.some(({ type }) => type === 'prices')) await once(socket, 'message');
+      events.splice(0, events.length, ...events.filter(({ type }) => type !== 'prices'));
+    });
+    await Promise.all([...marked, broadcast(backend.db, [{ kind: 'prices' }])]);
+  }
+
   return {
     ...people,
     nobody: new Caller(url),
@@ -149,11 +168,13 @@ export async function openYard({ env = {}, outside = {}, webAppDir = undefined }
     clock,
     sql,
     addPerson,
+    addServer,
     assignedOrder,
+    caughtUp,
     lastCode: (to: string) =>
       /\d{6}/.exec([...mail, ...texts].findLast((sent) => sent.to === to).text)[0],
     async close() {
-      await server.stop();
+      await Promise.all(servers.map(({ stop }) => stop()));
       await dropDatabase(database);
       await rm(settings.MEDIA_DIR, { recursive: true, force: true });
     },
