@@ -12,6 +12,7 @@ export const USER_COLUMNS = `u.id, u.display_name as "displayName", u.role, u.em
 
 type UserKey = Address | { kind: 'id'; value: string } | { kind: 'role'; value: 'admin' };
 
+/** The name goes first: a search of orders matches a customer by that word alone. */
 function keyOf(...parts: (string | null)[]): string {
   return parts.flatMap((part) => (part ? [searchKey(part)] : [])).join(' ');
 }
@@ -45,8 +46,6 @@ export async function renameUser(db: Db, user: User, displayName: string): Promi
     .update(users)
     .set({ displayName, searchKey: keyOf(displayName, user.email, user.phone) })
     .where(eq(users.id, user.id));
-  await db.execute(sql`update order_search set customer = ${searchKey(displayName)}
-    where order_id in (select id from orders where customer_id = ${user.id})`);
   return { ...user, displayName };
 }
 
@@ -75,7 +74,13 @@ export async function updateUser(
 export async function eraseUser(db: Db, userId: string): Promise<void> {
   await db
     .update(users)
-    .set({ email: null, phone: null, passwordHash: null, searchKey: '', deletedAt: sql`now()` })
+    .set({
+      email: null,
+      phone: null,
+      passwordHash: null,
+      searchKey: sql`split_part(search_key, ' ', 1)`,
+      deletedAt: sql`now()`,
+    })
     .where(eq(users.id, userId));
 }
 

@@ -57,13 +57,15 @@ export function raiseFault(
   form: FaultForm & { id: string },
   uploads: OwnUploads,
 ): Change {
-  refuseOn(objectionTo('raise_fault', order, act.actor));
+  const stored = order.faults.find(({ id }) => id === form.id);
+  const objection = objectionTo('raise_fault', order, act.actor);
+  // A retry still finds its fault when the order has been cancelled since.
+  if (!stored || objection === ACCESS_DENIED) refuseOn(objection);
   const byManager = manages(act.actor, order);
   const fault = newFault(form.id, order, act, formValue(readFaultForm(form)));
   if (fault.estCost !== null && !byManager) throw new Refusal(ACCESS_DENIED);
   ownPhotos(fault, uploads);
 
-  const stored = order.faults.find(({ id }) => id === fault.id);
   if (stored) {
     const same =
       stored.raisedBy === fault.raisedBy &&
@@ -73,6 +75,10 @@ export function raiseFault(
       (fault.estCost === null || stored.estCost === fault.estCost);
     if (!same) throw new Refusal(idTaken('fault'));
     return unchanged(order);
+  }
+  // Activity shows with its subject, so a hidden subject's id would bring its activity to light.
+  if (order.activity.some(({ subjectId }) => subjectId === fault.id)) {
+    throw new Refusal(idTaken('record'));
   }
 
   const deed = `raised the fault ${faultName(fault)}`;

@@ -1,5 +1,5 @@
 import { withDamageDraft } from '../faults/raising';
-import { type Act, amend, type Change, tell, unchanged } from '../orders/change';
+import { type Act, amend, type Change, type Notice, tell, unchanged } from '../orders/change';
 import type { Order } from '../orders/order';
 import { manages } from '../orders/visibility';
 import type { Viewer } from '../people';
@@ -18,7 +18,7 @@ import type { Instant } from '../time';
 import { FACT_NAMES, MILESTONE_NAMES, theMilestone } from '../words';
 import { type Fact, FACTS, type Milestone, type RecordFacts } from './milestone';
 import { readTag } from './record-form';
-import { endorse } from './recording';
+import { askForDriver, endorse } from './recording';
 import { standingRecords } from './sequence';
 import { correctedTimeProblem } from './timing';
 
@@ -130,8 +130,8 @@ export function setRecordAside(
   const faults = order.faults.filter((fault) => !(fault.draft && fault.milestoneId === stored.id));
   const name = theMilestone(stored.type);
   const next = amend(order, act, { milestones, faults }, `set aside ${name}`, stored.id);
-  const notices = [order.customerId, next.driverId]
-    .filter((userId) => userId !== null)
-    .map((userId) => tell(userId, order, 'Record set aside', `${name} is to be recorded again`));
-  return { order: next, notices };
+  const inform = (userId: string): Notice =>
+    tell(userId, order, 'Record set aside', `${name} is to be recorded again`);
+  const call = next.driverId ? inform(next.driverId) : askForDriver(order, stored.type);
+  return { order: next, notices: [inform(order.customerId), call] };
 }

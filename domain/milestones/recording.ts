@@ -14,7 +14,7 @@ import {
 } from '../refusal';
 import { readReason } from '../text';
 import { CONDITION_NAMES, MILESTONE_NAMES, ROLE_NAMES, theMilestone } from '../words';
-import { asFirstRecorded, type Endorsement, type Milestone } from './milestone';
+import { asFirstRecorded, type Endorsement, type Milestone, type MilestoneType } from './milestone';
 import { ownPhotos, type OwnUploads, readRecordForm, type RecordForm } from './record-form';
 import { driverRoleFor, nextMilestone, standingRecords } from './sequence';
 import { timeProblem } from './timing';
@@ -73,14 +73,17 @@ function objectionToRecord(order: Order, act: Act, form: RecordForm): Objection 
   );
 }
 
+export function askForDriver(order: Order, type: MilestoneType): Notice {
+  const role = ROLE_NAMES[driverRoleFor(type)].toLowerCase();
+  return tell(managersOf(order), order, 'Needs driver', `${theMilestone(type)} needs a ${role}`);
+}
+
 function callNextDriver(order: Order): Notice[] {
   const next = nextMilestone(order);
   if (!next) return [];
-  if (order.driverId) {
-    return [tell(order.driverId, order, 'Your turn', `ready for ${theMilestone(next)}`)];
-  }
-  const role = ROLE_NAMES[driverRoleFor(next)].toLowerCase();
-  return [tell(managersOf(order), order, 'Needs driver', `${theMilestone(next)} needs a ${role}`)];
+  return order.driverId
+    ? [tell(order.driverId, order, 'Your turn', `ready for ${theMilestone(next)}`)]
+    : [askForDriver(order, next)];
 }
 
 export function recordMilestone(

@@ -87,7 +87,8 @@ export function quoteOrder(order: Order, act: Act, form: QuoteForm): Change {
 }
 
 export function confirmQuote(order: Order, act: Act, amount: string): Change {
-  const repeat = order.kind === 'trucking' && owns(act.actor, order) && takesDrivers(order);
+  const confirmed = takesDrivers(order) || order.status === 'completed';
+  const repeat = order.kind === 'trucking' && owns(act.actor, order) && confirmed;
   if (!repeat) refuseOn(objectionTo('confirm', order, act.actor));
   insistOnAmount(act, 'amount', amount, order.quoteAmount, 'quote');
   if (repeat) return unchanged(order);

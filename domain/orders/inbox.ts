@@ -63,8 +63,13 @@ function lastGatedIn(others: readonly SameContainerOrder[]): SameContainerOrder 
   );
 }
 
+export type FlagFacts = Pick<
+  OrderSummary,
+  'containerNo' | 'status' | 'stepsDone' | 'plannedTime' | 'gateInAt'
+>;
+
 export function flagsFor(
-  order: OrderSummary,
+  order: FlagFacts,
   others: readonly SameContainerOrder[],
   now: Instant,
 ): Flag[] {
