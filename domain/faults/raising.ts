@@ -57,13 +57,13 @@ export function raiseFault(
   form: FaultForm & { id: string },
   uploads: OwnUploads,
 ): Change {
+  const byManager = manages(act.actor, order);
+  if (form.estCost?.trim() && !byManager) throw new Refusal(ACCESS_DENIED);
   const stored = order.faults.find(({ id }) => id === form.id);
   const objection = objectionTo('raise_fault', order, act.actor);
   // A retry still finds its fault when the order has been cancelled since.
   if (!stored || objection === ACCESS_DENIED) refuseOn(objection);
-  const byManager = manages(act.actor, order);
   const fault = newFault(form.id, order, act, formValue(readFaultForm(form)));
-  if (fault.estCost !== null && !byManager) throw new Refusal(ACCESS_DENIED);
   ownPhotos(fault, uploads);
 
   if (stored) {
