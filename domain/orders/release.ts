@@ -1,11 +1,10 @@
-import { recordOf } from '../milestones/sequence';
 import { timeProblem } from '../milestones/timing';
 import { type FormReading, formValue, readForm } from '../reading';
 import { refuseOn } from '../refusal';
 import { readOptionalText } from '../text';
 import type { Instant } from '../time';
 import { type Act, amend, type Change, tell, unchanged } from './change';
-import type { Order } from './order';
+import type { Order, OrderSummary } from './order';
 import { objectionTo } from './permissions';
 import { manages } from './visibility';
 
@@ -15,11 +14,12 @@ export interface ReleaseForm {
 }
 
 export function readReleaseForm(
-  order: Order,
+  { gateInAt }: Pick<OrderSummary, 'gateInAt'>,
   form: ReleaseForm,
   now: Instant,
 ): FormReading<Required<ReleaseForm>> {
-  const problem = timeProblem(form.releasedAt, recordOf(order, 'gate_in'), now);
+  const gateIn = gateInAt ? ({ type: 'gate_in', occurredAt: gateInAt } as const) : undefined;
+  const problem = timeProblem(form.releasedAt, gateIn, now);
   return readForm<Required<ReleaseForm>>({
     releasedAt: problem ? { problem } : { value: form.releasedAt },
     note: readOptionalText(form.note),

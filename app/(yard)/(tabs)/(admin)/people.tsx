@@ -1,0 +1,28 @@
+import { type ReactElement, useState } from 'react';
+import { PersonCard } from '@/components/admin';
+import { PagedList, Screen, SearchBox } from '@/components/core';
+import { TabHeader } from '@/components/shell';
+import { usePeople } from '@/lib/people';
+import { itemsOf } from '@/lib/query-cache';
+
+export default function PeopleRoute(): ReactElement {
+  const [q, setQ] = useState('');
+  const query = usePeople(q);
+  return (
+    <Screen tab>
+      <TabHeader title="People" subtitle="Staff sign up, you give the role">
+        <SearchBox placeholder="Name, email or phone" onSearch={setQ} />
+      </TabHeader>
+      <PagedList
+        query={query}
+        items={itemsOf(query)}
+        renderItem={({ item }) => <PersonCard person={item} />}
+        empty={{
+          icon: 'person-search',
+          title: 'No matches',
+          text: 'People show here once they have created an account.',
+        }}
+      />
+    </Screen>
+  );
+}

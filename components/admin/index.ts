@@ -1,0 +1,2 @@
+export * from './PersonCard';
+export * from './PriceTable';

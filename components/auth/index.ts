@@ -1,0 +1,3 @@
+export * from './CodeSignIn';
+export * from './Gatehouse';
+export * from './PasswordForm';

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { lettering, palette, type Tone, tones } from '@/constants/design';
+
+export type Ink = Tone | 'main' | 'soft' | 'muted' | 'onFill' | 'onGold';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof lettering;
+  ink?: Ink;
+  centred?: boolean;
+  /** Takes the rest of its row, and wraps there. */
+  fill?: boolean;
+}
+
+const PLAIN_INKS = {
+  main: palette.ink,
+  soft: palette.inkSoft,
+  muted: palette.inkMuted,
+  onFill: palette.onFill,
+  onGold: palette.page,
+};
+
+export function colourOf(ink: Ink): string {
+  return ink in tones ? tones[ink as Tone].ink : PLAIN_INKS[ink as keyof typeof PLAIN_INKS];
+}
+
+export function AppText({
+  variant = 'small',
+  ink = 'main',
+  centred,
+  fill,
+  style,
+  ...props
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[
+        styles.text,
+        lettering[variant],
+        { color: colourOf(ink) },
+        centred && styles.centred,
+        fill && styles.fill,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Arabic text keeps its own direction, and still lines up with the rest of the screen.
+  text: { flexShrink: 1, textAlign: 'left' },
+  centred: { textAlign: 'center' },
+  fill: { flex: 1 },
+});

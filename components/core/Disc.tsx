@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { corner, tint, type Tone } from '@/constants/design';
+import type { IconName } from '@/constants/signals';
+import { AppText } from './AppText';
+import { Glyph } from './Glyph';
+
+interface DiscProps {
+  tone?: Tone;
+  size?: number;
+  icon?: IconName;
+  text?: string;
+  /** A rounded square in place of a circle. */
+  tile?: boolean;
+}
+
+export function Disc({ tone = 'gold', size = 44, icon, text, tile }: DiscProps): ReactElement {
+  return (
+    <View style={[styles.disc, tint(tone), { width: size, height: size }, tile && styles.tile]}>
+      {icon ? (
+        <Glyph name={icon} size={Math.round(size * 0.52)} ink={tone} />
+      ) : (
+        <AppText variant={size > 56 ? 'heading' : 'tag'} ink={tone} allowFontScaling={false}>
+          {text}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderRadius: corner.round,
+  },
+  tile: { borderWidth: 1, borderRadius: corner.field },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '@/constants/design';
+import { Disc } from './Disc';
+
+interface InitialsDiscProps {
+  name: string;
+  tone?: Tone;
+  size?: number;
+}
+
+export function InitialsDisc({ name, ...look }: InitialsDiscProps): ReactElement {
+  const initials = name.split(' ').flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? []);
+  return (
+    <View aria-hidden>
+      <Disc text={initials.slice(0, 2).join('').toUpperCase()} {...look} />
+    </View>
+  );
+}

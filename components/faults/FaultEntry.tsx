@@ -1,0 +1,91 @@
+import { type ReactElement, useState } from 'react';
+import {
+  AmountField,
+  FooterBar,
+  Panel,
+  PillButton,
+  ProblemLine,
+  ScrollBody,
+  Section,
+  TextField,
+} from '@/components/core';
+import {
+  DevicePhoto,
+  IntakeButtons,
+  PhotoGrid,
+  PhotoTile,
+  usePhotoIntake,
+} from '@/components/photos';
+import { manages, type Order, readFaultForm } from '@/domain';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { goBack, orderPath } from '@/lib/navigation';
+import { useOrderActions } from '@/lib/order-actions';
+import { newId } from '@/lib/services';
+import { useWorkspace } from '@/lib/workspace';
+import { COST_FIELD } from './CostSheet';
+import { useFaultPhotos } from './useFaultPhotos';
+
+interface FaultEntryProps {
+  order: Order;
+}
+
+export function FaultEntry({ order }: FaultEntryProps): ReactElement {
+  const { device, viewer } = useWorkspace();
+  const { raiseFault } = useOrderActions();
+  const [id] = useState(() => newId(device));
+  const photos = useFaultPhotos();
+  const intake = usePhotoIntake();
+  const form = useCheckedForm({
+    initial: { description: '', estCost: '' },
+    read: (typed) => readFaultForm({ ...typed, photoUrls: photos.names }),
+    send: async (content) => {
+      await raiseFault(order.id, { ...content, id, photoUrls: await photos.upload() });
+      goBack(orderPath(order.id));
+    },
+    done: 'Fault raised',
+  });
+
+  return (
+    <>
+      <ScrollBody>
+        <TextField
+          multiline
+          label="Description"
+          placeholder="What is wrong, and where"
+          {...form.field('description')}
+        />
+        <Section label="Photos" aside="Optional">
+          <Panel>
+            <PhotoGrid>
+              {photos.names.map((name, index) => (
+                <PhotoTile
+                  key={name}
+                  caption="Remove"
+                  ink="blue"
+                  label={`Remove photo ${index + 1}`}
+                  onPress={() => photos.drop(name)}
+                >
+                  <DevicePhoto name={name} alt={`Photo ${index + 1}`} />
+                </PhotoTile>
+              ))}
+            </PhotoGrid>
+            <IntakeButtons intake={intake} onAdd={(source) => intake.open(source, photos.pick)} />
+          </Panel>
+        </Section>
+        {manages(viewer, order) && (
+          <AmountField {...COST_FIELD} optional {...form.field('estCost')} />
+        )}
+      </ScrollBody>
+      <FooterBar>
+        <ProblemLine problem={form.failure} />
+        <PillButton
+          size="main"
+          icon="build"
+          label="Raise fault"
+          busy={form.busy || intake.busy}
+          onPress={form.submit}
+        />
+      </FooterBar>
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './FaultEntry';
+export * from './FaultList';

@@ -1,0 +1,2 @@
+export * from './OrderAgain';
+export * from './OrderEntry';

@@ -1,0 +1,65 @@
+import { type ReactElement, useState } from 'react';
+import { AppText, FooterBar, PillButton, Row } from '@/components/core';
+import { type Decision, DecisionSheet } from '@/components/decisions';
+import { faultBlock, nextMilestone, type Order } from '@/domain';
+import { useJustMoved } from '@/hooks/useJustMoved';
+import { useShortcuts } from '@/hooks/useShortcuts';
+import { useWorkspace } from '@/lib/workspace';
+import { nextStepLine } from './next-step';
+import { useOffers } from './useOffers';
+
+interface NextStepFooterProps {
+  order: Order;
+  onDecided?: () => void;
+}
+
+export function NextStepFooter({ order, onDecided }: NextStepFooterProps): ReactElement {
+  const { viewer } = useWorkspace();
+  const [decision, setDecision] = useState<Decision | null>(null);
+  const { offers, blocked } = useOffers(order, (kind) => setDecision({ kind, order }), onDecided);
+  const besideInbox = Boolean(onDecided);
+  const held = useJustMoved(`${order.status} ${order.quoteAmount}`, besideInbox);
+  useShortcuts(
+    besideInbox
+      ? Object.fromEntries(offers.map(({ shortcut, onPress }) => [shortcut, onPress]))
+      : {},
+  );
+
+  const [main, ...others] = offers;
+  const gateBlock =
+    nextMilestone(order) === 'gate_out' ? faultBlock(order.faults, 'Gate-out') : null;
+  const warning = gateBlock?.message ?? blocked;
+  const line = warning ?? nextStepLine(order, viewer);
+
+  return (
+    <>
+      {(line ?? main) && (
+        <FooterBar>
+          {line && (
+            <AppText ink={warning ? 'amber' : 'soft'} centred>
+              {line}
+            </AppText>
+          )}
+          {main && (
+            <Row wrap>
+              {others.reverse().map((offer) => (
+                <PillButton
+                  key={offer.label}
+                  size="main"
+                  held={held}
+                  {...offer}
+                  icon={undefined}
+                  look="plain"
+                />
+              ))}
+              <PillButton grow size="main" held={held} {...main} />
+            </Row>
+          )}
+        </FooterBar>
+      )}
+      {decision && (
+        <DecisionSheet {...decision} onDecided={onDecided} onClose={() => setDecision(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './AlertSettings';
+export * from './IdentityPanel';
+export * from './LeavingRows';

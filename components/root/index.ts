@@ -1,0 +1,3 @@
+export * from './AppRoot';
+export * from './LookProvider';
+export * from './startApp';

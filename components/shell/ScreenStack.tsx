@@ -1,0 +1,38 @@
+import { router, Stack } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { useTheme } from 'react-native-paper';
+import { stayInTouch } from '@/lib/live/stay-in-touch';
+import { openCapture, openOrder } from '@/lib/navigation';
+import { recoverShot } from '@/lib/outbox/shots';
+import { useMe } from '@/lib/people';
+import { useWorkspace } from '@/lib/workspace';
+import { useSession } from '@/store/session';
+
+/** The screens of someone signed in, and all that may take them to one unasked. */
+export function ScreenStack(): ReactElement {
+  const workspace = useWorkspace();
+  // Paper follows the system's setting for reduced motion.
+  const stillness = useTheme().animation.scale === 0;
+  // Keeps the notification toggle current for the alerts, whichever screen is open.
+  useMe();
+
+  useEffect(() => stayInTouch(workspace), [workspace]);
+  useEffect(() => workspace.device.alerts.onOpen(openOrder), [workspace]);
+  useEffect(() => {
+    const { heldLink } = useSession.getState();
+    useSession.setState({ heldLink: null });
+    if (heldLink) router.push(heldLink);
+    recoverShot(workspace).then(
+      (record) => record && openCapture(record.order.id, record.type),
+      console.warn,
+    );
+  }, [workspace]);
+
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, animation: stillness ? 'none' : 'slide_from_right' }}
+    >
+      <Stack.Screen name="(tabs)" />
+    </Stack>
+  );
+}

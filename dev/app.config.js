@@ -1,0 +1,4 @@
+// The app's own config, with its asset paths as seen from this folder.
+module.exports = JSON.parse(
+  JSON.stringify(require('../app.json')).replaceAll('./assets/', '../assets/'),
+);

@@ -1,0 +1,48 @@
+import { issueCode } from '@/backend/auth/codes';
+import { signInWithCode } from '@/backend/auth/service';
+import type { Backend } from '@/backend/backend';
+import { setPrice } from '@/backend/prices/service';
+import { appointAdmin, changeRole } from '@/backend/users/roles';
+import { CONTAINER_TYPES, OP_TYPES, type User } from '@/domain';
+import { DEMO_PASSWORD, type Login, LOGINS } from './logins';
+import { playStory } from './play';
+import { STORIES } from './stories';
+
+export type Cast = Record<Login, User>;
+
+async function signEveryoneUp(backend: Backend): Promise<Cast> {
+  const admin = await appointAdmin(backend, LOGINS.admin.email);
+  const cast: Partial<Cast> = {};
+  for (const [login, { email, name, role }] of Object.entries(LOGINS)) {
+    const form = {
+      email,
+      code: await issueCode(backend, email),
+      displayName: name,
+      password: DEMO_PASSWORD,
+    };
+    const { user } = await signInWithCode(backend, form, 'demo');
+    cast[login as Login] = await changeRole(backend, admin, user.id, role);
+  }
+  return cast as Cast;
+}
+
+/** Every pair but one, so that "No price for this combination" can be seen. */
+async function setPrices(backend: Backend, admin: User): Promise<void> {
+  for (const [size, containerType] of CONTAINER_TYPES.entries()) {
+    for (const [effort, opType] of OP_TYPES.entries()) {
+      if (containerType === '45HQ' && opType === 'storage_deliver') continue;
+      const rates = {
+        basePrice: String(100 + 30 * size + 55 * effort),
+        perDayStorage: String(5 + 2 * size + (effort > 0 ? 3.5 : 0)),
+      };
+      await setPrice(backend, admin, { containerType, opType }, rates);
+    }
+  }
+}
+
+/** Fills an empty database through the real services. */
+export async function seedDemoYard(backend: Backend): Promise<void> {
+  const cast = await signEveryoneUp(backend);
+  await setPrices(backend, cast.admin);
+  for (const [index, story] of STORIES.entries()) await playStory(backend, cast, story, index);
+}

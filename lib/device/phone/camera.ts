@@ -1,0 +1,48 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { JPEG_QUALITY, keptSize } from '../common';
+import type { Camera, PickedPhoto } from '../device';
+
+async function shrink(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+  const context = ImageManipulator.manipulate(uri);
+  // Bitmaps live outside the JavaScript heap, so the collector is in no hurry to free them.
+  const held: { release: () => void }[] = [context];
+  try {
+    // The picker may report the size as stored, before turning, so the decoded image is measured.
+    const upright = await context.renderAsync();
+    held.push(upright);
+    const small = await context.resize(keptSize(upright)).renderAsync();
+    held.push(small);
+    const file = new File(
+      (await small.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri,
+    );
+    const jpeg = await file.bytes();
+    file.delete();
+    return jpeg;
+  } finally {
+    for (const object of held) object.release();
+  }
+}
+
+function photosOf(result: ImagePicker.ImagePickerResult): PickedPhoto[] {
+  return (result.assets ?? []).map((asset) => () => shrink(asset.uri));
+}
+
+export const camera: Camera = {
+  isAllowed: async () => (await ImagePicker.requestCameraPermissionsAsync()).granted,
+  pick: async (source, most) =>
+    photosOf(
+      source === 'camera'
+        ? await ImagePicker.launchCameraAsync({ mediaTypes: 'images' })
+        : await ImagePicker.launchImageLibraryAsync({
+            mediaTypes: 'images',
+            allowsMultipleSelection: most > 1,
+            selectionLimit: most,
+          }),
+    ),
+  recoverPicked: async () => {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && 'assets' in result ? photosOf(result) : [];
+  },
+};

@@ -1,0 +1,25 @@
+import type { Milestone, RecordForm } from '@/domain';
+import { answerOf, type ApiClient, uploadPhoto } from '../api';
+
+/** The calls that the outbox makes. */
+export interface Courier {
+  upload: (photo: Blob) => Promise<string>;
+  record: (orderId: string, form: RecordForm) => Promise<unknown>;
+  handIn: (orderId: string, form: RecordForm & { reason: string }) => Promise<unknown>;
+  isReachable: () => Promise<boolean>;
+}
+
+export function apiCourier(api: ApiClient, onRecorded?: (record: Milestone) => void): Courier {
+  const order = api.orders[':id'];
+  return {
+    upload: (photo) => uploadPhoto(api, photo),
+    record: (id, json) =>
+      answerOf(order.milestones.$post({ param: { id }, json })).then(onRecorded),
+    handIn: (id, json) => order['hand-ins'].$post({ param: { id }, json }),
+    isReachable: () =>
+      answerOf(api.health.$get()).then(
+        ({ ok }) => ok,
+        () => false,
+      ),
+  };
+}
