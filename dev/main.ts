@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
@@ -87,9 +87,16 @@ runCommand(async () => {
     await writeFile(STATE_FILE, JSON.stringify({ ...state, seeded: true }));
   }
 
+  // Expo takes the page's template only from inside its project root, which here is dev/.
+  await cp(join(__dirname, '../public'), join(DATA, 'public'), { recursive: true });
   const bundler = expo(
     ['start', __dirname, '--web', '--port', flags.port, flags.lan ? '--lan' : '--localhost'],
-    { EXPO_PUBLIC_API_PORT: flags['api-port'], EXPO_NO_METRO_LAZY: '1', BROWSER: 'none' },
+    {
+      EXPO_PUBLIC_API_PORT: flags['api-port'],
+      EXPO_PUBLIC_FOLDER: '.data/public',
+      EXPO_NO_METRO_LAZY: '1',
+      BROWSER: 'none',
+    },
     ['ignore', 'inherit', 'inherit'],
   );
   const logins = Object.values(LOGINS).map(
