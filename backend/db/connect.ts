@@ -9,6 +9,14 @@ pg.defaults.user ??= userInfo().username;
 /** A database that is silent for this long counts as down, so that no request hangs on it. */
 const PATIENCE = 5_000;
 
+const PLANNER_SETTINGS = [
+  // Compiling a plan or starting workers for it takes longer than running any of our queries.
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+  // The default suits spinning disks, and shuns the indexes that keep lists quick as they grow.
+  'random_page_cost=1.1',
+];
+
 /** The pool, or one connection of it inside a transaction. */
 export type Db = NodePgDatabase & { $client: pg.Pool | pg.PoolClient };
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -33,8 +41,7 @@ function openPool(config: pg.PoolConfig, onLost: (error: Error) => void): Databa
 export function connectDatabase(url: string, onLost: (error: Error) => void): Database {
   const config = {
     ...connectionOptions(url),
-    // Compiling a plan to machine code takes longer than running any of our queries.
-    options: '-c jit=off',
+    options: PLANNER_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     query_timeout: PATIENCE,
     // A transaction whose process was cut off must not hold its locks until TCP notices.
     idle_in_transaction_session_timeout: 120_000,

@@ -23,7 +23,9 @@ export async function select<Row extends object>(
 ): Promise<Row[]> {
   const { sql: text, params: values } = dialect.sqlToQuery(query);
   const name = replan ? undefined : statementName(text);
-  return (await db.$client.query<Row>({ name, text, values })).rows;
+  const { rows } = await db.$client.query<Row>({ name, text, values });
+  // pg's result lingers until the next full garbage collection. Taken out of it, the rows need not.
+  return rows.splice(0);
 }
 
 /** Selects a timestamp as an `Instant`. */

@@ -1,4 +1,5 @@
 import { createRoute, z } from '@hono/zod-openapi';
+import type { TypedResponse } from 'hono';
 import {
   CONTAINER_TYPES,
   DRIVER_ROLES,
@@ -9,6 +10,7 @@ import {
   type InboxOrder,
   OP_TYPES,
   type OrderReview,
+  type Page,
 } from '@/domain';
 import { answers, createRouter } from '../http/router';
 import { id, idParam, pageOf, searchQuery } from '../http/schemas';
@@ -47,6 +49,8 @@ const driverLoad: z.ZodType<DriverLoad> = person.extend({
   clash: z.boolean(),
 });
 
+type InboxAnswer = Response & TypedResponse<Page<InboxOrder>, 200, 'json'>;
+
 export const inboxRoutes = createRouter()
   .openapi(
     createRoute({
@@ -56,7 +60,10 @@ export const inboxRoutes = createRouter()
       request: { query: inboxQuery },
       responses: answers(pageOf(inboxOrder)),
     }),
-    async (c) => c.json(await listInbox(c.var.backend, c.var.user, c.req.valid('query')), 200),
+    async (c) => {
+      const page = await listInbox(c.var.backend, c.var.user, c.req.valid('query'));
+      return c.newResponse(page, 200, { 'Content-Type': 'application/json' }) as InboxAnswer;
+    },
   )
   .openapi(
     createRoute({

@@ -3,22 +3,19 @@ import { type SQL, sql } from 'drizzle-orm';
 import {
   ACCESS_DENIED,
   type ContainerType,
-  flagsFor,
-  type InboxOrder,
   type InboxSegment,
   type InboxSort,
   kindManagedBy,
   type OpType,
-  type Page,
   Refusal,
-  type SameContainerOrder,
   type Viewer,
 } from '@/domain';
 import type { Backend } from '../backend';
 import { type PageRequest, selectPage } from '../db/page';
 import { select } from '../db/select';
-import { SAME_CONTAINER_ORDERS, SUMMARY_COLUMNS } from '../orders/columns';
-import { BY_PLANNED_TIME, matching, ORDERS } from '../orders/lists';
+import { BY_PLANNED_TIME, ORDERS } from '../orders/lists';
+import { matching } from '../orders/search';
+import { CARD_COLUMNS, cardJson, type CardRow } from './cards';
 
 export interface InboxQuery extends PageRequest {
   segment?: InboxSegment;
@@ -27,10 +24,6 @@ export interface InboxQuery extends PageRequest {
   opType?: OpType;
   containerType?: ContainerType;
 }
-
-type InboxRow = Omit<InboxOrder, 'flags'> & { others: SameContainerOrder[] };
-
-const INBOX_COLUMNS = `${SUMMARY_COLUMNS}, o.missing_drivers as "missingDrivers", ${SAME_CONTAINER_ORDERS} as others`;
 
 const IN_SEGMENT: Record<InboxSegment, SQL> = {
   new: sql`o.status = 'submitted'`,
@@ -43,32 +36,28 @@ function inInboxOf(viewer: Viewer, segment: InboxSegment): SQL {
   return sql`o.kind = ${kind} and ${IN_SEGMENT[segment]}`;
 }
 
+/** A `Page<InboxOrder>`, as JSON text. */
 export async function listInbox(
   backend: Backend,
   viewer: Viewer,
   { segment = 'new', sort, q, opType, containerType, ...request }: InboxQuery,
-): Promise<Page<InboxOrder>> {
-  const page = await selectPage<InboxRow>(backend.db, {
+): Promise<string> {
+  const page = await selectPage<CardRow>(backend.db, {
     ...request,
     ...ORDERS,
-    columns: INBOX_COLUMNS,
+    columns: CARD_COLUMNS,
     where: [
       inInboxOf(viewer, segment),
       opType && sql`o.op_type = ${opType}`,
       containerType && sql`o.container_type = ${containerType}`,
-      matching(q),
     ],
+    either: matching(viewer, q),
     sortBy: sort === 'waiting' ? ['number'] : BY_PLANNED_TIME,
     replan: Boolean(q),
   });
   const now = backend.now();
-  return {
-    ...page,
-    items: page.items.map(({ others, ...order }) => ({
-      ...order,
-      flags: flagsFor(order, others, now),
-    })),
-  };
+  const cards = page.items.map((row) => cardJson(row, now));
+  return `{"items":[${cards.join()}],"nextCursor":${JSON.stringify(page.nextCursor)}}`;
 }
 
 export async function countInbox(

@@ -1,24 +1,31 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import { fileTypeFromFile } from 'file-type';
 import pLimit from 'p-limit';
-import sharp, { type Metadata, type Sharp } from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 import { LIMITS, Refusal } from '@/domain';
 import { SERVER_LIMITS } from '../limits';
+import type { PhotoFiles } from './files';
 
 const CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const THUMBNAIL_EDGE = 480;
+const MOST_BYTES_KEPT = 3 * 2 ** 20;
 
 // Each picture is seen once, so libvips's cache would only hold memory and open files.
 sharp.cache(false);
 
 /** Many large pictures then need little more memory than one. */
-const oneAtATime = pLimit(1);
+const reencoding = pLimit(1);
+/** A line of its own, so that the app's ready photos never wait behind large ones. */
+const thumbnailing = pLimit(2);
 
-export interface DevelopedPhoto {
-  contentType: string;
-  photo: Buffer;
-  thumbnail: Buffer;
-}
+const END_OF_JPEG = Buffer.from([0xff, 0xd9]);
+
+/** Some phones' cameras write JPEGs that decode whole, with a warning. */
+const DECODING = {
+  autoOrient: true,
+  failOn: 'error',
+  limitInputPixels: SERVER_LIMITS.photoPixels,
+} as const;
 
 function refuseAsUnreadable(): never {
   throw new Refusal({
@@ -27,11 +34,16 @@ function refuseAsUnreadable(): never {
   });
 }
 
-function checkPixels({ width, height, isProgressive, format }: Metadata): void {
-  const most =
-    isProgressive || format === 'webp'
-      ? SERVER_LIMITS.unstreamablePhotoPixels
-      : SERVER_LIMITS.photoPixels;
+/** The one kind that can be shrunk as it is decoded, and that has no metadata among its pixels. */
+function isPlainJpeg({ format, isProgressive }: Metadata): boolean {
+  return format === 'jpeg' && !isProgressive;
+}
+
+function checkPixels(metadata: Metadata): void {
+  const { width, height } = metadata;
+  const most = isPlainJpeg(metadata)
+    ? SERVER_LIMITS.photoPixels
+    : SERVER_LIMITS.unstreamablePhotoPixels;
   if (width * height > most || Math.max(width, height) > SERVER_LIMITS.photoEdge) {
     const message = `This kind of photo is at most ${most / 1e6} megapixels, and ${SERVER_LIMITS.photoEdge} px on a side`;
     throw new Refusal({ code: 'too_large', message });
@@ -39,16 +51,18 @@ function checkPixels({ width, height, isProgressive, format }: Metadata): void {
 }
 
 /** Orientation and location both live in the metadata, so a photo with none is upright and safe. */
-function isFitToKeep({ width, height, exif, xmp, iptc, comments, pages = 1 }: Metadata): boolean {
-  return (
-    Math.max(width, height) <= LIMITS.photoLongEdge &&
-    pages === 1 &&
-    !(exif ?? xmp ?? iptc ?? comments)
-  );
+async function readIfFitToKeep(path: string, metadata: Metadata): Promise<Buffer | undefined> {
+  const { width, height, exif, xmp, iptc } = metadata;
+  const small =
+    Math.max(width, height) <= LIMITS.photoLongEdge && (await stat(path)).size <= MOST_BYTES_KEPT;
+  if (!small || !isPlainJpeg(metadata) || (exif ?? xmp ?? iptc)) return undefined;
+  // Cameras put second pictures and video clips, with a location of their own, after the end.
+  const bytes = await readFile(path);
+  return bytes.indexOf(END_OF_JPEG) === bytes.length - END_OF_JPEG.length ? bytes : undefined;
 }
 
-function jpegWithin(edge: number, image: Sharp, quality: number): Promise<Buffer> {
-  return image
+function jpegWithin(edge: number, image: string | Buffer, quality: number): Promise<Buffer> {
+  return sharp(image, DECODING)
     .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality })
@@ -57,10 +71,10 @@ function jpegWithin(edge: number, image: Sharp, quality: number): Promise<Buffer
 }
 
 /**
- * Turns an uploaded file into what is stored: upright, within the long edge and without metadata.
+ * Turns an uploaded file into what is stored: a JPEG, upright, within the long edge and without metadata.
  * A photo that already is all that keeps its bytes; making its thumbnail proves it whole.
  */
-export async function developPhoto(path: string): Promise<DevelopedPhoto> {
+export async function developPhoto(path: string): Promise<PhotoFiles> {
   const contentType = (await fileTypeFromFile(path).catch(refuseAsUnreadable))?.mime ?? '';
   if (!CONTENT_TYPES.includes(contentType)) refuseAsUnreadable();
   const metadata = await sharp(path, { limitInputPixels: false })
@@ -68,18 +82,8 @@ export async function developPhoto(path: string): Promise<DevelopedPhoto> {
     .catch(refuseAsUnreadable);
   checkPixels(metadata);
 
-  return oneAtATime(async () => {
-    const keep = isFitToKeep(metadata);
-    // Some phones' cameras write JPEGs that decode whole, with a warning.
-    const options = {
-      autoOrient: true,
-      failOn: 'error',
-      limitInputPixels: SERVER_LIMITS.photoPixels,
-    } as const;
-    const photo = keep
-      ? await readFile(path)
-      : await jpegWithin(LIMITS.photoLongEdge, sharp(path, options), 85);
-    const thumbnail = await jpegWithin(THUMBNAIL_EDGE, sharp(photo, options), 72);
-    return { contentType: keep ? contentType : 'image/jpeg', photo, thumbnail };
-  });
+  const photo =
+    (await readIfFitToKeep(path, metadata)) ??
+    (await reencoding(() => jpegWithin(LIMITS.photoLongEdge, path, 85)));
+  return { photo, thumbnail: await thumbnailing(() => jpegWithin(THUMBNAIL_EDGE, photo, 72)) };
 }

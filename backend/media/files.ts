@@ -4,6 +4,7 @@ import { dirname, join } from 'node:path';
 
 const SIZES = ['photo', 'thumbnail'] as const;
 export type PhotoSize = (typeof SIZES)[number];
+export type PhotoFiles = Record<PhotoSize, Buffer>;
 
 function pathOf(root: string, mediaId: string, size: PhotoSize): string {
   return join(root, mediaId.slice(0, 2), `${mediaId}.${size}`);
@@ -16,11 +17,7 @@ async function syncFolder(path: string): Promise<void> {
   await folder.sync().finally(() => folder.close());
 }
 
-export async function writePhoto(
-  root: string,
-  mediaId: string,
-  files: Record<PhotoSize, Buffer>,
-): Promise<void> {
+export async function writePhoto(root: string, mediaId: string, files: PhotoFiles): Promise<void> {
   const folder = dirname(pathOf(root, mediaId, 'photo'));
   if (await mkdir(folder, { recursive: true })) await syncFolder(root);
   await Promise.all(

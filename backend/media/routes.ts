@@ -9,13 +9,13 @@ import { openPhoto, storePhoto } from './service';
 const BINARY = { type: 'string', format: 'binary' } as const;
 const image = {
   ...REFUSED,
-  200: { description: 'The image', content: { 'image/*': { schema: BINARY } } },
+  200: { description: 'The image', content: { 'image/jpeg': { schema: BINARY } } },
 };
 
 async function sendPhoto(c: Context<Env>, mediaId: string, size: PhotoSize): Promise<Response> {
-  const { bytes, contentType } = await openPhoto(c.var.backend, c.var.user, mediaId, size);
+  const bytes = await openPhoto(c.var.backend, c.var.user, mediaId, size);
   return c.body(bytes, 200, {
-    'Content-Type': contentType,
+    'Content-Type': 'image/jpeg',
     'Cache-Control': 'private, max-age=86400',
     // On a shared browser, the next person's token must not find it in the cache.
     Vary: 'Authorization',

@@ -11,9 +11,10 @@ import {
   type Viewer,
 } from '@/domain';
 import type { Backend } from '../backend';
-import { type DevelopedPhoto, developPhoto } from './develop';
+import { developPhoto } from './develop';
 import {
   incomingFolder,
+  type PhotoFiles,
   type PhotoSize,
   readPhoto,
   removePhoto,
@@ -28,11 +29,7 @@ const UNATTACHED_LIFETIME = 7 * DAY;
 /** Writes the bytes of an upload to the path that it is given. */
 type Delivery = (path: string) => Promise<void>;
 
-async function putOnDisk(
-  root: string,
-  mediaId: string,
-  deliver: Delivery,
-): Promise<DevelopedPhoto> {
+async function putOnDisk(root: string, mediaId: string, deliver: Delivery): Promise<PhotoFiles> {
   const path = join(await incomingFolder(root), mediaId);
   try {
     await deliver(path);
@@ -52,7 +49,7 @@ export async function storePhoto(
 ): Promise<{ url: string; sha256: string }> {
   await backend.rateLimits.spend({ uploads: uploader.id });
   const id = randomUUID();
-  const { photo, contentType } = await putOnDisk(backend.settings.MEDIA_DIR, id, deliver).catch(
+  const { photo } = await putOnDisk(backend.settings.MEDIA_DIR, id, deliver).catch(
     (err: unknown) => {
       if (err instanceof Refusal) throw err;
       backend.log.error({ err }, 'A photo could not be written to MEDIA_DIR');
@@ -66,7 +63,6 @@ export async function storePhoto(
   await insertUpload(backend.db, {
     id,
     uploadedBy: uploader.id,
-    contentType,
     sha256,
     createdAt: backend.now(),
   });
@@ -89,14 +85,11 @@ export async function openPhoto(
   viewer: Viewer,
   mediaId: string,
   size: PhotoSize,
-): Promise<{ bytes: Buffer<ArrayBuffer>; contentType: string }> {
+): Promise<Buffer<ArrayBuffer>> {
   const upload = await findUpload(backend.db, mediaId);
   if (!upload) throw new Refusal(notFound('photo'));
   if (!(await mayOpen(backend, viewer, mediaId, upload))) throw new Refusal(ACCESS_DENIED);
-  return {
-    bytes: await readPhoto(backend.settings.MEDIA_DIR, mediaId, size),
-    contentType: size === 'photo' ? upload.contentType : 'image/jpeg',
-  };
+  return readPhoto(backend.settings.MEDIA_DIR, mediaId, size);
 }
 
 export async function removeUnattachedPhotos({ db, now, settings }: Backend): Promise<void> {

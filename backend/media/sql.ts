@@ -7,7 +7,6 @@ import { isPhotoUrl, mediaIdOf, photoUrlOf } from './urls';
 
 export interface Upload {
   uploadedBy: string;
-  contentType: string;
   /** The orders that it is attached to. */
   orderIds: string[];
 }
@@ -19,7 +18,7 @@ export async function insertUpload(db: Db, row: typeof media.$inferInsert): Prom
 export async function findUpload(db: Db, mediaId: string): Promise<Upload | undefined> {
   const [upload] = await select<Upload>(
     db,
-    sql`select uploaded_by as "uploadedBy", content_type as "contentType",
+    sql`select uploaded_by as "uploadedBy",
         array(select order_id::text from attachments where media_id = media.id) as "orderIds"
       from media where id = ${mediaId}`,
   );

@@ -61,7 +61,9 @@ export const ORDER_COLUMNS = `${SUMMARY_COLUMNS},
   ${MILESTONES} as milestones, ${FAULTS} as faults, ${ACTIVITY} as activity`;
 
 /** Of the same kind only, because a manager may not see the other kind. */
+export const SAME_CONTAINER = 'container_no = o.container_no and kind = o.kind and id <> o.id';
+
 export const SAME_CONTAINER_ORDERS = listOf(`
   select id, reference, status, ${instant('gate_in_at')} as "gateInAt",
     in_yard as "inYard", arrived_damaged as "arrivedDamaged"
-  from orders where container_no = o.container_no and kind = o.kind and id <> o.id`);
+  from orders where ${SAME_CONTAINER}`);

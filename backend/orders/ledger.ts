@@ -1,7 +1,7 @@
 import { idTaken, type Objection, Refusal, wrongState } from '@/domain';
 import { batched } from '../db/batch';
 import type { Db } from '../db/connect';
-import { violatedConstraint } from '../db/errors';
+import { isOutage, violatedConstraint } from '../db/errors';
 import { loadOrders, type StoredOrder } from './load';
 import type { Revision } from './rows';
 import { saveRevisions } from './save';
@@ -36,11 +36,11 @@ async function saveTogether(db: Db, revisions: readonly Revision[]): Promise<(bo
     );
   } catch (error) {
     // One change that cannot be stored must not take the others with it.
-    if (revisions.length > 1) {
+    if (revisions.length > 1 && !isOutage(error)) {
       return (await Promise.all(revisions.map((revision) => saveTogether(db, [revision])))).flat();
     }
     const objection = CONSTRAINT_OBJECTIONS[violatedConstraint(error) ?? ''];
-    return [objection ? new Refusal(objection) : (error as Error)];
+    return revisions.map(() => (objection ? new Refusal(objection) : (error as Error)));
   }
 }
 

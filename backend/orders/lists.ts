@@ -17,8 +17,9 @@ import {
 } from '@/domain';
 import type { Db } from '../db/connect';
 import { type PageRequest, selectPage } from '../db/page';
-import { containing, select } from '../db/select';
+import { select } from '../db/select';
 import { ORDER_COLUMNS, SUMMARY_COLUMNS } from './columns';
+import { matching } from './search';
 
 export interface OrderQuery extends PageRequest {
   q?: string;
@@ -55,12 +56,6 @@ function visibleTo({ id, role }: Viewer): SQL {
   return isDriver(role) ? drivenBy(id, role) : sql`o.kind = ${kindManagedBy(role)}`;
 }
 
-export function matching(q: string | undefined): SQL | undefined {
-  if (!q?.trim()) return undefined;
-  return sql`exists (
-    select from order_search s where s.order_id = o.id and s.terms || ' ' || s.customer like ${containing(q)})`;
-}
-
 export async function listOrders(
   db: Db,
   viewer: Viewer,
@@ -74,8 +69,8 @@ export async function listOrders(
       visibleTo(viewer),
       shelf && ON_SHELF[shelf],
       status ? sql`o.status = ${status}` : undefined,
-      matching(q),
     ],
+    either: matching(viewer, q),
     sortBy: ['number'],
     newestFirst: true,
     replan: Boolean(q || status),

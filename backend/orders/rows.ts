@@ -10,7 +10,6 @@ import {
   type Order,
   photoUrlsOf,
   rolesWithWork,
-  searchKey,
 } from '@/domain';
 import type * as tables from '../db/schema';
 import { mediaIdOf } from '../media/urls';
@@ -117,21 +116,6 @@ export function newOrderRow(change: Change, number: number): OrderRow {
     perDayStorage: null,
     ...order.rates,
     ...stateRow(change),
-  };
-}
-
-export function searchRow(order: Order): Row<typeof tables.orderSearch> {
-  const terms = [
-    order.containerNo,
-    order.reference,
-    order.station,
-    order.origin,
-    order.destination,
-  ];
-  return {
-    orderId: order.id,
-    terms: terms.flatMap((term) => (term ? [searchKey(term)] : [])).join(' '),
-    customer: searchKey(order.customerName),
   };
 }
 

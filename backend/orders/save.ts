@@ -11,10 +11,10 @@ import {
   type DependentRows,
   newOrderRow,
   type Revision,
-  searchRow,
   STATE_COLUMNS,
   stateRow,
 } from './rows';
+import { searchTerms } from './search';
 
 const orders = bulkRows(tables.orders);
 const states = bulkRows(tables.orders, STATE_COLUMNS);
@@ -91,12 +91,13 @@ export function insertOrders(
   db: Db,
   placed: readonly (Change & { number: number })[],
 ): Promise<string[]> {
+  const terms = placed.map(({ order, number }) => ({ number, terms: searchTerms(order) }));
   const head = sql`saved as (
       ${orders.insert} ${orders.source(placed.map((change) => newOrderRow(change, change.number)))}
       where exists (
         select from users where id = r."customerId" and role = 'customer' and deleted_at is null for share)
       on conflict (id) do nothing
-      returning id),
-    indexed as (${search.insert} ${search.source(placed.map(({ order }) => searchRow(order)))} ${IF_SAVED})`;
+      returning id, number),
+    indexed as (${search.insert} ${search.source(terms)} where r.number in (select number from saved))`;
   return write(db, head, placed);
 }

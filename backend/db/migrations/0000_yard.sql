@@ -27,9 +27,8 @@ CREATE TABLE "reminders" (
 );
 --> statement-breakpoint
 CREATE TABLE "order_search" (
-	"order_id" uuid PRIMARY KEY NOT NULL,
-	"terms" text NOT NULL,
-	"customer" text NOT NULL
+	"number" integer PRIMARY KEY NOT NULL,
+	"terms" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "orders" (
@@ -173,7 +172,6 @@ CREATE TABLE "faults" (
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"uploaded_by" uuid NOT NULL,
-	"content_type" text NOT NULL,
 	"sha256" text NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
@@ -205,7 +203,7 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "order_search" ADD CONSTRAINT "order_search_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_search" ADD CONSTRAINT "order_search_number_orders_number_fk" FOREIGN KEY ("number") REFERENCES "public"."orders"("number") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_manager_id_users_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_truck_driver_id_users_id_fk" FOREIGN KEY ("truck_driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -224,17 +222,23 @@ ALTER TABLE "milestones" ADD CONSTRAINT "milestones_order_id_orders_id_fk" FOREI
 ALTER TABLE "milestones" ADD CONSTRAINT "milestones_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","number");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not read;--> statement-breakpoint
-CREATE INDEX "order_search_text" ON "order_search" USING gin ((terms || ' ' || customer) gin_trgm_ops);--> statement-breakpoint
-CREATE INDEX "orders_by_customer" ON "orders" USING btree ("customer_id","number");--> statement-breakpoint
-CREATE INDEX "orders_by_container" ON "orders" USING btree ("container_no");--> statement-breakpoint
-CREATE INDEX "orders_by_status" ON "orders" USING btree ("status","kind","number");--> statement-breakpoint
-CREATE INDEX "orders_by_plan" ON "orders" USING btree ("kind","planned_time");--> statement-breakpoint
+CREATE INDEX "order_search_terms" ON "order_search" USING gin ("terms" gin_trgm_ops) WITH (gin_pending_list_limit=512);--> statement-breakpoint
+CREATE INDEX "orders_by_customer" ON "orders" USING btree ("customer_id","number","kind","status","is_open","in_yard");--> statement-breakpoint
+CREATE INDEX "orders_by_container" ON "orders" USING btree ("container_no","kind");--> statement-breakpoint
+CREATE INDEX "orders_by_status" ON "orders" USING btree ("status","number","kind");--> statement-breakpoint
+CREATE INDEX "orders_by_plan" ON "orders" USING btree ("kind","planned_time","status");--> statement-breakpoint
+CREATE INDEX "orders_by_truck_driver" ON "orders" USING btree ("truck_driver_id","number") WHERE truck_driver_id is not null;--> statement-breakpoint
+CREATE INDEX "orders_by_stacker_driver" ON "orders" USING btree ("stacker_driver_id","number") WHERE stacker_driver_id is not null;--> statement-breakpoint
 CREATE INDEX "orders_open" ON "orders" USING btree ("number","kind") WHERE is_open;--> statement-breakpoint
-CREATE INDEX "orders_in_yard" ON "orders" USING btree ("number") WHERE in_yard;--> statement-breakpoint
+CREATE INDEX "orders_in_yard" ON "orders" USING btree ("number","kind") WHERE in_yard;--> statement-breakpoint
+CREATE INDEX "orders_closed" ON "orders" USING btree ("number","kind") WHERE not is_open and not in_yard;--> statement-breakpoint
+CREATE INDEX "orders_in_hand" ON "orders" USING btree ("customer_id","number","is_open","in_yard") WHERE is_open or in_yard;--> statement-breakpoint
+CREATE INDEX "orders_of_note" ON "orders" USING btree ("container_no","kind","id") WHERE is_open or in_yard or arrived_damaged;--> statement-breakpoint
 CREATE INDEX "orders_new" ON "orders" USING btree ("kind","planned_time","number") WHERE status = 'submitted';--> statement-breakpoint
 CREATE INDEX "orders_needing_driver" ON "orders" USING btree ("kind","planned_time","number") WHERE missing_drivers <> '{}';--> statement-breakpoint
-CREATE INDEX "orders_truck_jobs" ON "orders" USING btree ("truck_driver_id","planned_time","number") WHERE truck_duty is not null;--> statement-breakpoint
-CREATE INDEX "orders_stacker_jobs" ON "orders" USING btree ("stacker_driver_id","planned_time","number") WHERE stacker_duty is not null;--> statement-breakpoint
+CREATE INDEX "orders_needing_driver_longest" ON "orders" USING btree ("kind","number") WHERE missing_drivers <> '{}';--> statement-breakpoint
+CREATE INDEX "orders_truck_jobs" ON "orders" USING btree ("truck_driver_id","planned_time","number","id") WHERE truck_duty is not null;--> statement-breakpoint
+CREATE INDEX "orders_stacker_jobs" ON "orders" USING btree ("stacker_driver_id","planned_time","number","id") WHERE stacker_duty is not null;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_one_admin" ON "users" USING btree ("role") WHERE role = 'admin';--> statement-breakpoint
 CREATE INDEX "users_by_role" ON "users" USING btree ("role");--> statement-breakpoint

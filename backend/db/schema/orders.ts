@@ -95,27 +95,46 @@ export const orders = pgTable(
     stackerDuty: role(),
   },
   (t) => [
-    index('orders_by_customer').on(t.customerId, t.number),
-    index('orders_by_container').on(t.containerNo),
-    index('orders_by_status').on(t.status, t.kind, t.number),
-    index('orders_by_plan').on(t.kind, t.plannedTime),
+    // The columns after an index's sort order let it filter and count without visiting the table.
+    index('orders_by_customer').on(t.customerId, t.number, t.kind, t.status, t.isOpen, t.inYard),
+    index('orders_by_container').on(t.containerNo, t.kind),
+    index('orders_by_status').on(t.status, t.number, t.kind),
+    index('orders_by_plan').on(t.kind, t.plannedTime, t.status),
+    index('orders_by_truck_driver')
+      .on(t.truckDriverId, t.number)
+      .where(sql`truck_driver_id is not null`),
+    index('orders_by_stacker_driver')
+      .on(t.stackerDriverId, t.number)
+      .where(sql`stacker_driver_id is not null`),
     index('orders_open')
       .on(t.number, t.kind)
       .where(sql`is_open`),
     index('orders_in_yard')
-      .on(t.number)
+      .on(t.number, t.kind)
       .where(sql`in_yard`),
+    index('orders_closed')
+      .on(t.number, t.kind)
+      .where(sql`not is_open and not in_yard`),
+    index('orders_in_hand')
+      .on(t.customerId, t.number, t.isOpen, t.inYard)
+      .where(sql`is_open or in_yard`),
+    index('orders_of_note')
+      .on(t.containerNo, t.kind, t.id)
+      .where(sql`is_open or in_yard or arrived_damaged`),
     index('orders_new')
       .on(t.kind, t.plannedTime, t.number)
       .where(sql`status = 'submitted'`),
     index('orders_needing_driver')
       .on(t.kind, t.plannedTime, t.number)
       .where(sql`missing_drivers <> '{}'`),
+    index('orders_needing_driver_longest')
+      .on(t.kind, t.number)
+      .where(sql`missing_drivers <> '{}'`),
     index('orders_truck_jobs')
-      .on(t.truckDriverId, t.plannedTime, t.number)
+      .on(t.truckDriverId, t.plannedTime, t.number, t.id)
       .where(sql`truck_duty is not null`),
     index('orders_stacker_jobs')
-      .on(t.stackerDriverId, t.plannedTime, t.number)
+      .on(t.stackerDriverId, t.plannedTime, t.number, t.id)
       .where(sql`stacker_duty is not null`),
     foreignKey({
       name: 'orders_truck_duty',
@@ -145,11 +164,15 @@ export const orders = pgTable(
 export const orderSearch = pgTable(
   'order_search',
   {
-    orderId: uuid()
+    number: integer()
       .primaryKey()
-      .references(() => orders.id),
+      .references(() => orders.number),
     terms: text().notNull(),
-    customer: text().notNull(),
   },
-  () => [index('order_search_text').using('gin', sql`(terms || ' ' || customer) gin_trgm_ops`)],
+  (t) => [
+    index('order_search_terms')
+      .using('gin', t.terms.op('gin_trgm_ops'))
+      // Every search reads all the entries not yet merged in, so they are kept to this many kB.
+      .with({ gin_pending_list_limit: 512 }),
+  ],
 );

@@ -106,7 +106,6 @@ export const media = pgTable('media', {
   uploadedBy: uuid()
     .notNull()
     .references(() => users.id),
-  contentType: text().notNull(),
   sha256: text().notNull(),
   createdAt: timestamp(INSTANT).notNull().defaultNow(),
 });
