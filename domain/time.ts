@@ -13,15 +13,20 @@ export function shiftInstant(instant: Instant, milliseconds: number): Instant {
   return toInstant(Date.parse(instant) + milliseconds);
 }
 
+const formats = new Map<string, Intl.DateTimeFormat>();
+
 /** For text that is read away from a device's own clock: mail, receipts and notifications. */
 export function formatYardTime(instant: Instant, timeZone: string): string {
-  const time = new Date(instant).toLocaleString('en-GB', {
-    timeZone,
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-    hour: '2-digit',
-    minute: '2-digit',
-  });
-  return `${time} (${timeZone})`;
+  const format =
+    formats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      day: 'numeric',
+      month: 'short',
+      year: 'numeric',
+      hour: '2-digit',
+      minute: '2-digit',
+    });
+  formats.set(timeZone, format);
+  return `${format.format(new Date(instant))} (${timeZone})`;
 }
