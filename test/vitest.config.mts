@@ -10,6 +10,8 @@ export default defineConfig({
   test: {
     include: ['test/{domain,backend,app}/**/*.test.ts'],
     globalSetup: 'test/support/template.ts',
+    // Each worker holds up to 35 PostgreSQL connections, of the 100 that a server allows by default.
+    maxWorkers: 2,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -14,13 +14,18 @@ interface DiscProps {
   tile?: boolean;
 }
 
-export function Disc({ tone = 'gold', size = 44, icon, text, tile }: DiscProps): ReactElement {
+function letteringFor(text: string, size: number): 'heading' | 'subheading' | 'tag' {
+  if (size > 56) return 'heading';
+  return size > 40 && text.length <= 2 ? 'subheading' : 'tag';
+}
+
+export function Disc({ tone = 'gold', size = 44, icon, text = '', tile }: DiscProps): ReactElement {
   return (
     <View style={[styles.disc, tint(tone), { width: size, height: size }, tile && styles.tile]}>
       {icon ? (
         <Glyph name={icon} size={Math.round(size * 0.52)} ink={tone} />
       ) : (
-        <AppText variant={size > 56 ? 'heading' : 'tag'} ink={tone} allowFontScaling={false}>
+        <AppText variant={letteringFor(text, size)} ink={tone} allowFontScaling={false}>
           {text}
         </AppText>
       )}

@@ -1,49 +1,49 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { type TextInput as NativeInput, StyleSheet, View } from 'react-native';
-import { TextInput, type TextInputProps } from 'react-native-paper';
-import { corner, gap, lettering, measure, palette, tones } from '@/constants/design';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { corner, faces, gap, lettering, measure, palette, tones } from '@/constants/design';
 import type { IconName } from '@/constants/signals';
 import { Glyph } from './Glyph';
 
-export interface InputBoxProps extends Omit<
-  TextInputProps,
-  'label' | 'onChange' | 'ref' | 'value'
-> {
+export interface InputBoxProps extends Omit<TextInputProps, 'onChange'> {
   label: string;
   value: string;
   onChange: (text: string) => void;
+  wrong?: boolean;
   icon?: IconName;
   trail?: ReactNode;
-  ref?: Ref<NativeInput>;
+  ref?: Ref<TextInput>;
 }
 
-const ICON_ROOM = 46;
-
+// Not Paper's field, whose fixed height clips large type and whose animation warns in a browser.
 export function InputBox({
   label,
   onChange,
+  wrong,
   icon,
   trail,
-  multiline,
-  ...props
+  ...input
 }: InputBoxProps): ReactElement {
+  const [focused, setFocused] = useState(false);
   return (
     <View>
       <TextInput
-        mode="outlined"
         aria-label={label}
         onChangeText={onChange}
-        multiline={multiline}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        keyboardAppearance="dark"
+        maxFontSizeMultiplier={2}
         placeholderTextColor={palette.inkMuted}
-        activeOutlineColor={tones.amber.ink}
-        outlineStyle={styles.outline}
-        style={[styles.input, !multiline && styles.oneLine]}
-        contentStyle={[
+        cursorColor={tones.amber.ink}
+        style={[
+          styles.input,
           icon && styles.afterIcon,
           trail ? styles.beforeTrail : null,
-          multiline && styles.lines,
+          input.multiline && styles.lines,
+          focused && styles.focused,
+          wrong && styles.wrong,
         ]}
-        {...props}
+        {...input}
       />
       {icon && (
         <View style={[styles.slot, styles.lead]}>
@@ -56,20 +56,33 @@ export function InputBox({
 }
 
 const styles = StyleSheet.create({
-  input: { fontSize: lettering.body.fontSize },
-  oneLine: { height: measure.field },
-  lines: { minHeight: 96, paddingTop: gap.ms, paddingBottom: gap.ms },
-  outline: { borderWidth: 1, borderRadius: corner.field, backgroundColor: palette.wash },
-  afterIcon: { paddingLeft: ICON_ROOM },
-  beforeTrail: { paddingRight: ICON_ROOM },
+  input: {
+    minHeight: measure.field,
+    paddingHorizontal: gap.md,
+    paddingVertical: gap.ms,
+    borderWidth: 1,
+    borderRadius: corner.field,
+    borderColor: palette.hairlineStrong,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    backgroundColor: palette.wash,
+    color: palette.ink,
+    fontFamily: faces.regular,
+    fontSize: lettering.body.fontSize,
+  },
+  focused: { borderColor: tones.amber.ink, outlineWidth: 3, outlineColor: tones.amber.fill },
+  wrong: { borderColor: tones.rose.ink },
+  lines: { minHeight: 92, textAlignVertical: 'top' },
+  afterIcon: { paddingLeft: measure.target },
+  beforeTrail: { paddingRight: measure.target },
   slot: {
     position: 'absolute',
     top: 0,
+    bottom: 0,
     width: measure.target,
-    height: measure.field,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  lead: { left: 0, pointerEvents: 'none' },
+  lead: { left: gap.hair, pointerEvents: 'none' },
   trail: { right: 0 },
 });

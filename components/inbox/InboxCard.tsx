@@ -48,6 +48,7 @@ export function InboxCard({
       >
         <Row gap="ms">
           <Disc
+            size={measure.target}
             text={order.containerType}
             icon={ticked ? 'check' : undefined}
             tone={ticked === false ? 'grey' : 'gold'}
@@ -108,7 +109,7 @@ export function InboxCard({
 const styles = StyleSheet.create({
   card: { gap: gap.xs, paddingVertical: gap.ms, borderRadius: corner.sheet },
   lit: { borderColor: tones.gold.ink },
-  body: { gap: 6 },
+  body: { gap: gap.xs },
   whole: { flexShrink: 0 },
   link: { alignSelf: 'flex-start', maxWidth: '100%', paddingVertical: gap.hair },
   foot: { minHeight: measure.target },

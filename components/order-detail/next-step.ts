@@ -1,5 +1,6 @@
 import {
   isInYard,
+  manages,
   missingDrivers,
   nextMilestone,
   type Order,
@@ -15,6 +16,7 @@ export function nextStepLine(order: Order, viewer: Viewer): string | null {
   const next = nextMilestone(order);
   switch (order.status) {
     case 'submitted':
+      if (manages(viewer, order)) return 'The customer is waiting for your answer';
       return order.kind === 'yard'
         ? 'Next, the container manager accepts it'
         : 'Next, the transport manager gives a quote';
