@@ -11,22 +11,33 @@ const ONWARD = /^(accept|quote|confirm|assign|record|release)/;
 // Wholly random tries would rarely get past Submitted, so most are drawn from a narrower pool.
 const POOLS = {
   any: () => true,
-  untried: ({ verdict, move }, seen) => !seen[move.name]?.has(verdict),
+  untried: ({ situation, move }, seen) => !seen[move.name]?.has(situation),
   entitled: ({ verdict }) => verdict !== 'denied',
   possible: ({ verdict }) => verdict === 'done',
   onward: ({ verdict, move }) => verdict === 'done' && ONWARD.test(move.name),
 };
 
 const roll = fc.noBias(fc.nat());
-const throws = fc.array(fc.tuple(fc.constantFrom(...Object.keys(POOLS), 'onward'), roll, roll), {
-  minLength: 30,
-  maxLength: 30,
-});
+const throws = fc.array(
+  fc.tuple(fc.constantFrom(...Object.keys(POOLS), 'onward', 'untried', 'untried'), roll, roll),
+  {
+    minLength: 36,
+    maxLength: 36,
+  },
+);
 
 /** Picks a kind of move first, so that the kinds with many variants do not crowd out the rest. */
 function choose(order, names: string[], seen, [pool, kindRoll, tryRoll]) {
   const all = movesOn(order).flatMap((move) =>
-    names.map((who) => ({ move, who, verdict: verdictOn(move, who) })),
+    names.map((who) => {
+      const verdict = verdictOn(move, who);
+      return {
+        move,
+        who,
+        verdict,
+        situation: verdict === 'denied' ? verdict : `${verdict} when ${statusOf(order)}`,
+      };
+    }),
   );
   const tries = [pool, 'entitled']
     .map((name) => all.filter((each) => POOLS[name](each, seen)))
@@ -78,13 +89,13 @@ test(
 
       for (const die of dice) {
         if (order.endedBy && triesAfterTheEnd-- === 0) return;
-        const { move, who, verdict } = choose(order, names, verdictsSeen, die);
+        const { move, who, verdict, situation } = choose(order, names, verdictsSeen, die);
         const story = `${who} tries "${move.name}" on ${service}, ${statusOf(order)}`;
         const answer = await people[who].call(
           ...move.request({ people, photo: photos[names.indexOf(who)] }),
         );
         expect(answer.status, story).toBeOneOf(STATUSES[verdict]);
-        (verdictsSeen[move.name] ??= new Set()).add(verdict);
+        (verdictsSeen[move.name] ??= new Set()).add(verdict).add(situation);
 
         const before = stored;
         stored = await view(admin, order);
