@@ -5,7 +5,8 @@ import { setClockBy } from './clock';
 import type { Services } from './services';
 
 const ANSWER_TIMEOUT = 15_000;
-const UPLOAD_TIMEOUT = 120_000;
+/** An upload is given the time that it takes at this many bytes a second. */
+const SLOWEST_LINK = 2_000;
 
 export type ApiClient = ReturnType<typeof hc<Api>>;
 
@@ -33,6 +34,11 @@ async function errorFrom(response: Response): Promise<Error> {
     : new Error('The server had a problem. Try again');
 }
 
+function timeAllowed({ body }: RequestInit): number {
+  const bytes = body instanceof FormData ? (body.get('file') as Blob).size : 0;
+  return ANSWER_TIMEOUT + (bytes / SLOWEST_LINK) * 1_000;
+}
+
 /** Reads the whole answer within the time allowed, so that a connection cut halfway counts as none. */
 async function exchange(
   { fetch, device }: Services,
@@ -40,10 +46,7 @@ async function exchange(
   init: RequestInit,
 ): Promise<Response> {
   const patience = new AbortController();
-  const timer = setTimeout(
-    () => patience.abort(),
-    init.body instanceof FormData ? UPLOAD_TIMEOUT : ANSWER_TIMEOUT,
-  );
+  const timer = setTimeout(() => patience.abort(), timeAllowed(init));
   const sentAt = Date.now();
   try {
     const response = await fetch(url, { ...init, signal: patience.signal });
@@ -80,7 +83,10 @@ export function createApi(services: Services, credentials?: Credentials): ApiCli
 }
 
 export async function answerOf<Body>(call: Promise<{ json: () => Promise<Body> }>): Promise<Body> {
-  return (await call).json();
+  // On Android, an answer that was cut short is handed over as if it were whole.
+  return (await call).json().catch(() => {
+    throw new NoAnswer('The connection broke off. Try again');
+  });
 }
 
 export async function uploadPhoto(api: ApiClient, photo: Blob): Promise<string> {

@@ -1,7 +1,7 @@
 import { type Instant, toInstant } from '@/domain';
 import type { LocalStore } from './device/device';
 
-/** The Date header counts whole seconds and takes a while to arrive, so less than this is noise. */
+/** The Date header counts whole seconds and can be a little stale, so less than this is noise. */
 const NOISE = 3_000;
 
 let offset: number | undefined;
@@ -21,11 +21,14 @@ export async function setClockBy(
   serverTime: string,
   askedAt: number,
 ): Promise<void> {
-  // An answer that was slow, or waited while the app was suspended, carries an old time.
-  if (Date.now() - askedAt > NOISE) return;
-  const difference = Date.parse(serverTime) - Date.now();
-  const measured = Math.abs(difference) > NOISE ? difference : 0;
-  if (offset !== undefined && Math.abs(measured - offset) <= NOISE) return;
-  offset = measured;
-  await store.update('device', 'clock-offset', () => String(measured));
+  // The server read its clock between the asking and now, which on a slow link is a wide span.
+  const least = Date.parse(serverTime) - Date.now();
+  const most = Date.parse(serverTime) - askedAt;
+  const ruledOut = (guess: number): boolean => guess < least - NOISE || guess > most + NOISE;
+
+  if (offset === undefined) await restoreClock(store);
+  if (!ruledOut(offset ?? 0)) return;
+  // The least is never ahead of the server, which refuses a time in its future.
+  offset = ruledOut(0) ? least : 0;
+  await store.update('device', 'clock-offset', () => String(offset));
 }

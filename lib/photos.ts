@@ -24,7 +24,9 @@ export async function keepPhotos(
       continue;
     }
     const name = `${newId(device)}.jpg`;
-    await device.store.writePhoto(name, jpeg);
+    await device.store.writePhoto(name, jpeg).catch((cause: unknown) => {
+      throw new Error('This device could not store the photo. Free some space on it', { cause });
+    });
     await onKept(name);
     kept += 1;
   }

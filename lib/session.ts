@@ -3,19 +3,34 @@ import type { Role } from '@/domain';
 import { type Session, useSession } from '@/store/session';
 import type { Device } from './device/device';
 
+const KEYCHAIN_RETRY = 1_000;
+
 export function sessionOf(token: string): Session {
   const { sub, role } = jwtDecode<{ sub: string; role: Role }>(token);
   return { token, viewer: { id: sub, role } };
 }
 
-/** Takes up the token that the device holds. If the keychain cannot be read, the token stays in it. */
-export async function restoreSession({ tokens }: Device): Promise<void> {
-  const current = useSession.getState().session ?? null;
-  const stored = await tokens
-    .read()
-    .then((token) => (token ? sessionOf(token) : null))
-    .catch(() => current);
-  useSession.setState({ session: stored?.token === current?.token ? current : stored });
+function readableSession(token: string | null): Session | null {
+  try {
+    return token ? sessionOf(token) : null;
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Takes up the token that the device holds. A locked keychain is asked again until it answers,
+ * since a driver with no signal could not sign in anew.
+ */
+export async function restoreSession(device: Device): Promise<void> {
+  const current = (): Session | null => useSession.getState().session ?? null;
+  const before = current();
+  const stored = await device.tokens.read().then(readableSession, () => {
+    if (!before) setTimeout(() => void restoreSession(device), KEYCHAIN_RETRY);
+    return before;
+  });
+  if (current() !== before) return;
+  useSession.setState({ session: stored?.token === before?.token ? before : stored });
 }
 
 export async function beginSession({ tokens }: Device, token: string): Promise<void> {
@@ -27,6 +42,7 @@ export async function beginSession({ tokens }: Device, token: string): Promise<v
 export async function endSession({ tokens, alerts }: Device, session: Session): Promise<void> {
   if (useSession.getState().session?.token !== session.token) return;
   useSession.setState({ session: null });
-  await tokens.write(null);
-  await alerts.dismissAll();
+  // The rest of leaving must go on whichever of these fails.
+  await tokens.write(null).catch(console.warn);
+  await alerts.dismissAll().catch(console.warn);
 }

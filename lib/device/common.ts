@@ -14,11 +14,15 @@ const HAPTICS: Record<Haptic, () => Promise<void>> = {
 /** The parts that Expo makes alike on a phone and in a browser. */
 export const common: Pick<Device, 'randomBytes' | 'haptic' | 'onNetworkChange'> = {
   randomBytes: getRandomBytes,
-  haptic: (kind) => void HAPTICS[kind](),
+  haptic: (kind) => void HAPTICS[kind]().catch(console.warn),
   onNetworkChange: (listener) => {
-    const subscription = addNetworkStateListener(({ isConnected }) =>
-      listener(isConnected !== false),
-    );
+    let last: string | undefined;
+    const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+      // Android reports each change in signal strength too, and a report restarts the socket.
+      const state = [type, isConnected, isInternetReachable].join();
+      if (state !== last) listener(isConnected !== false);
+      last = state;
+    });
     return () => subscription.remove();
   },
 };

@@ -50,8 +50,11 @@ export function openSocket(apiUrl: string, token: string, handlers: SocketHandle
     schedule(fail, SILENCE_ALLOWED);
     socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/events`);
     socket.onopen = () => socket?.send(JSON.stringify({ token }));
-    socket.onclose = ({ code }) =>
-      code === SIGNED_OUT_CLOSE_CODE ? handlers.onSignedOut() : fail();
+    socket.onclose = ({ code }) => {
+      if (code !== SIGNED_OUT_CLOSE_CODE) return fail();
+      close();
+      handlers.onSignedOut();
+    };
     socket.onmessage = ({ data }: MessageEvent<string>) => {
       failures = 0;
       schedule(fail, SILENCE_ALLOWED);

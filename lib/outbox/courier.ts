@@ -15,7 +15,8 @@ export function apiCourier(api: ApiClient, onRecorded?: (record: Milestone) => v
     upload: (photo) => uploadPhoto(api, photo),
     record: (id, json) =>
       answerOf(order.milestones.$post({ param: { id }, json })).then(onRecorded),
-    handIn: (id, json) => order['hand-ins'].$post({ param: { id }, json }),
+    // The answer is read, as a Wi-Fi sign-in page or a proxy's holding page also says 200.
+    handIn: (id, json) => answerOf(order['hand-ins'].$post({ param: { id }, json })),
     isReachable: () =>
       answerOf(api.health.$get()).then(
         ({ ok }) => ok,

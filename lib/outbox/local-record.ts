@@ -96,6 +96,15 @@ export function blankRecord(
   };
 }
 
+/** A record that is waiting or has failed may have reached the server, so it must stay as it is. */
+export function isEditable({ state }: LocalRecord): boolean {
+  return state === 'draft' || state === 'refused';
+}
+
+export function hasPhoto(record: LocalRecord | undefined, name: string): boolean {
+  return record?.photos.some((photo) => photo.name === name) ?? false;
+}
+
 /** The record as the server takes it. A photo that is not uploaded yet goes by its local name. */
 export function formOf(record: LocalRecord, now: Instant): RecordForm {
   const { id, type, photos, condition, description, sealNo, truckPlate, yardSlot } = record;

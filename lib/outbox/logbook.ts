@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { MILESTONE_TYPES } from '@/domain';
 import type { LocalStore } from '../device/device';
-import type { LocalRecord } from './local-record';
+import { hasPhoto, isEditable, type LocalRecord } from './local-record';
 
 export type Rewrite = (record: LocalRecord) => LocalRecord;
 
@@ -47,38 +47,43 @@ export class Logbook {
    * The same for a form, whose first entry stores the blank that it started from. The mirror shows
    * the entry at once, as a text field needs. A record that is on its way is never changed.
    */
-  async enter(blank: LocalRecord, rewrite: Rewrite): Promise<void> {
+  async enter(shown: LocalRecord, rewrite: Rewrite): Promise<LocalRecord | undefined> {
+    // One with photos was stored once, so if it is gone it was sent or discarded, and stays gone.
+    const blank = shown.photos.length === 0 ? shown : undefined;
     const { records } = this.mirror.getState();
-    const known = records.some(({ id }) => id === blank.id);
+    const added = blank && !records.some(({ id }) => id === blank.id) ? [blank] : [];
     const apply: Rewrite = (record) =>
-      record.id === blank.id && (record.state === 'draft' || record.state === 'refused')
-        ? rewrite(record)
-        : record;
-    this.mirror.setState({ records: (known ? records : [...records, blank]).map(apply) });
-    await this.write(blank.id, (record = blank) => apply(record));
+      record.id === shown.id && isEditable(record) ? rewrite(record) : record;
+    this.mirror.setState({ records: [...records, ...added].map(apply) });
+    return this.write(shown.id, (record = blank) => record && apply(record));
   }
 
-  /** The record goes before its photos, so that a kill in between leaves no record without them. */
   async remove(record: LocalRecord): Promise<void> {
     await this.write(record.id, () => undefined);
-    for (const { name } of record.photos) await this.store.removePhoto(name);
   }
 
+  /** A photo's file is deleted only after the stored record no longer names it. */
   private async write(
     id: string,
     rewrite: (record?: LocalRecord) => LocalRecord | undefined,
   ): Promise<LocalRecord | undefined> {
-    let written: LocalRecord | undefined;
+    let before: LocalRecord | undefined;
+    let after: LocalRecord | undefined;
     this.writesBegun += 1;
     try {
       await this.store.update(this.folder, id, (text) => {
-        written = rewrite(text === undefined ? undefined : parse(text));
-        return written && JSON.stringify(written);
+        before = text === undefined ? undefined : parse(text);
+        after = rewrite(before);
+        return after && JSON.stringify(after);
       });
-      return written;
     } finally {
       this.writesEnded += 1;
-      await this.list();
+      // What follows a write must not make one that succeeded look as if it had failed.
+      await this.list().catch(console.warn);
     }
+    for (const { name } of before?.photos ?? []) {
+      if (!hasPhoto(after, name)) await this.store.removePhoto(name).catch(console.warn);
+    }
+    return after;
   }
 }

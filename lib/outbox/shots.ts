@@ -2,7 +2,7 @@ import { type Instant, LIMITS, PHOTO_LABELS, type PhotoLabel } from '@/domain';
 import { now } from '../clock';
 import type { Device, PickedPhoto } from '../device/device';
 import { keepPhotos, NO_ROOM } from '../photos';
-import type { LocalRecord, Shot } from './local-record';
+import { hasPhoto, isEditable, type LocalRecord, type Shot } from './local-record';
 import type { Logbook } from './logbook';
 
 interface Kit {
@@ -41,15 +41,22 @@ async function keep(
   { device, logbook }: Kit,
   record: LocalRecord,
   shot: Shot,
-  picked: PickedPhoto[],
+  pick: () => Promise<PickedPhoto[]>,
   time: Instant,
 ): Promise<string | null> {
-  const remark = await keepPhotos(device, picked, roomFor(record, shot), async (name) => {
-    await logbook.enter(record, (stored) => withPhoto(stored, name, shot, time));
-    if (shot.replaces) await device.store.removePhoto(shot.replaces);
-  });
-  await logbook.enter(record, (stored) => ({ ...stored, shot: null }));
-  return remark;
+  try {
+    return await keepPhotos(device, await pick(), roomFor(record, shot), async (name) => {
+      const stored = await logbook.update(record.id, (draft) =>
+        isEditable(draft) ? withPhoto(draft, name, shot, time) : draft,
+      );
+      if (hasPhoto(stored, name)) return;
+      await device.store.removePhoto(name);
+      throw new Error('The record was saved or discarded before this photo was ready');
+    });
+  } finally {
+    // Left set, it would claim the next interrupted shot, which may be of another container.
+    await logbook.update(record.id, (stored) => ({ ...stored, shot: null }));
+  }
 }
 
 /**
@@ -63,28 +70,23 @@ export async function takeShot(
   time: Instant,
 ): Promise<string | null> {
   const room = roomFor(record, shot);
-  if (room === 0) return NO_ROOM;
+  if (room <= 0) return NO_ROOM;
   await kit.logbook.enter(record, (stored) => ({ ...stored, shot }));
-  return keep(
-    kit,
-    record,
-    shot,
-    await kit.device.camera.pick(shot.source, shot.label ? 1 : room),
-    time,
-  );
+  const most = shot.label ? 1 : room;
+  return keep(kit, record, shot, () => kit.device.camera.pick(shot.source, most), time);
 }
 
 /** Finishes the shot that Android interrupted by killing the app, and returns its record. */
 export async function recoverShot(kit: Kit): Promise<LocalRecord | undefined> {
   const interrupted = (await kit.logbook.list()).find(({ shot }) => shot);
   if (!interrupted?.shot) return undefined;
-  const picked = (await kit.device.camera.recoverPicked?.()) ?? [];
-  await keep(kit, interrupted, interrupted.shot, picked, now());
+  const picked = (await kit.device.camera.recoverPicked?.().catch(console.warn)) ?? [];
+  await keep(kit, interrupted, interrupted.shot, async () => picked, now());
   return picked.length > 0 ? interrupted : undefined;
 }
 
 export async function removePhoto(
-  { device, logbook }: Kit,
+  { logbook }: Kit,
   record: LocalRecord,
   name: string,
 ): Promise<void> {
@@ -95,5 +97,4 @@ export async function removePhoto(
       mark.photoName === name ? { ...mark, photoName: null } : mark,
     ),
   }));
-  await device.store.removePhoto(name);
 }

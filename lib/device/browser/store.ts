@@ -27,6 +27,14 @@ export function indexedDbStore(name: string): LocalStore {
       upgrade: (db, version) => MIGRATIONS.slice(version).forEach((migration) => migration(db)),
       // Safari drops the connection of a page that has been in the background.
       terminated: () => (opening = undefined),
+      // A newer release in another tab cannot migrate until this one lets go.
+      blocking: () => {
+        void opening?.then((db) => db.close());
+        opening = undefined;
+      },
+    }).catch((error: unknown) => {
+      opening = undefined;
+      throw error;
     }));
   }
 

@@ -24,11 +24,11 @@ export const alerts: Alerts = {
     await Notifications.requestPermissionsAsync();
   },
   show: async ({ id, orderId, title, text }) => {
-    // With the app in front, our own alert is the banner.
+    // With the app in front, our own alert is the banner. Android cannot list one without its own.
     Notifications.setNotificationHandler({
       handleNotification: async () => ({
         shouldShowBanner: false,
-        shouldShowList: true,
+        shouldShowList: Platform.OS === 'ios',
         shouldPlaySound: true,
         shouldSetBadge: false,
       }),

@@ -1,8 +1,17 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { JPEG_QUALITY, keptSize } from '../common';
 import type { Camera, PickedPhoto } from '../device';
+
+/** The picker's copies are several megabytes each, and hold the place where they were taken. */
+function discard(uri: string): void {
+  try {
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+  } catch (error) {
+    console.warn(error);
+  }
+}
 
 async function shrink(uri: string): Promise<Uint8Array<ArrayBuffer>> {
   const context = ImageManipulator.manipulate(uri);
@@ -14,11 +23,9 @@ async function shrink(uri: string): Promise<Uint8Array<ArrayBuffer>> {
     held.push(upright);
     const small = await context.resize(keptSize(upright)).renderAsync();
     held.push(small);
-    const file = new File(
-      (await small.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri,
-    );
-    const jpeg = await file.bytes();
-    file.delete();
+    const saved = await small.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const jpeg = await new File(saved.uri).bytes();
+    [uri, saved.uri].forEach(discard);
     return jpeg;
   } finally {
     for (const object of held) object.release();
