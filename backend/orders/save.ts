@@ -26,6 +26,27 @@ const attachments = bulkRows(tables.attachments);
 
 const IF_SAVED = sql`where r."orderId" in (select id from saved)`;
 
+type Gather = <Kind extends keyof DependentRows>(kind: Kind) => DependentRows[Kind][number][];
+
+const RECORD_ROWS = ['milestones', 'faults', 'discardedFaultIds'] as const;
+
+/** Left out of a statement that needs none of it, since even an idle insert takes time to set up. */
+function writeRecords(all: Gather): SQL {
+  return sql`
+    recorded as (
+      ${milestones.insert} ${milestones.source(all('milestones'))} ${IF_SAVED}
+      on conflict (order_id, place) do update set ${milestones.fromExcluded}),
+    raised as (
+      ${faults.insert} ${faults.source(all('faults'))} ${IF_SAVED}
+      on conflict (order_id, id) do update set ${faults.fromExcluded}),
+    discarded as (
+      delete from faults
+      where id = ${anyOf(all('discardedFaultIds'))} and order_id in (select id from saved)),
+    attached as (
+      ${attachments.insert} ${attachments.source(all('attachments'))} ${IF_SAVED}
+      on conflict do nothing),`;
+}
+
 /**
  * Writes orders with their activity, records, faults, notifications and events in one statement,
  * and so in one transaction and one round trip. `head` defines `saved`: the ids of the orders whose
@@ -33,25 +54,15 @@ const IF_SAVED = sql`where r."orderId" in (select id from saved)`;
  */
 async function write(db: Db, head: SQL, revisions: readonly Revision[]): Promise<string[]> {
   const dependents = revisions.map(dependentRows);
-  const all = <Kind extends keyof DependentRows>(kind: Kind): DependentRows[Kind][number][] =>
-    dependents.flatMap<DependentRows[Kind][number]>((rows) => rows[kind]);
+  const all: Gather = (kind) =>
+    dependents.flatMap<DependentRows[typeof kind][number]>((rows) => rows[kind]);
+  const touchesRecords = RECORD_ROWS.some((kind) => all(kind).length > 0);
 
   const [result] = await select<{ ids: string[] }>(
     db,
     sql`with ${head},
       logged as (${activity.insert} ${activity.source(all('activity'))} ${IF_SAVED}),
-      recorded as (
-        ${milestones.insert} ${milestones.source(all('milestones'))} ${IF_SAVED}
-        on conflict (order_id, place) do update set ${milestones.fromExcluded}),
-      raised as (
-        ${faults.insert} ${faults.source(all('faults'))} ${IF_SAVED}
-        on conflict (order_id, id) do update set ${faults.fromExcluded}),
-      discarded as (
-        delete from faults
-        where id = ${anyOf(all('discardedFaultIds'))} and order_id in (select id from saved)),
-      attached as (
-        ${attachments.insert} ${attachments.source(all('attachments'))} ${IF_SAVED}
-        on conflict do nothing),
+      ${touchesRecords ? writeRecords(all) : undefined}
       told as (
         insert into notifications as n (user_id, order_id, title, text, created_at)
         select addressee.id, r."orderId", r.title, r.text, r.at

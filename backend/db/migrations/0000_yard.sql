@@ -226,7 +226,7 @@ CREATE INDEX "order_search_terms" ON "order_search" USING gin ("terms" gin_trgm_
 CREATE INDEX "orders_by_customer" ON "orders" USING btree ("customer_id","number","kind","status","is_open","in_yard");--> statement-breakpoint
 CREATE INDEX "orders_by_container" ON "orders" USING btree ("container_no","kind");--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("status","number","kind");--> statement-breakpoint
-CREATE INDEX "orders_by_plan" ON "orders" USING btree ("kind","planned_time","status");--> statement-breakpoint
+CREATE INDEX "orders_by_plan" ON "orders" USING btree ("planned_time","kind","status");--> statement-breakpoint
 CREATE INDEX "orders_by_truck_driver" ON "orders" USING btree ("truck_driver_id","number") WHERE truck_driver_id is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_stacker_driver" ON "orders" USING btree ("stacker_driver_id","number") WHERE stacker_driver_id is not null;--> statement-breakpoint
 CREATE INDEX "orders_open" ON "orders" USING btree ("number","kind") WHERE is_open;--> statement-breakpoint

@@ -99,7 +99,7 @@ export const orders = pgTable(
     index('orders_by_customer').on(t.customerId, t.number, t.kind, t.status, t.isOpen, t.inYard),
     index('orders_by_container').on(t.containerNo, t.kind),
     index('orders_by_status').on(t.status, t.number, t.kind),
-    index('orders_by_plan').on(t.kind, t.plannedTime, t.status),
+    index('orders_by_plan').on(t.plannedTime, t.kind, t.status),
     index('orders_by_truck_driver')
       .on(t.truckDriverId, t.number)
       .where(sql`truck_driver_id is not null`),
