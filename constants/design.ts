@@ -78,20 +78,16 @@ export const faces = {
   bold: inter('Inter-Bold'),
 };
 
-/** Digits of one width, or a space beside a 1 or a 7 closes up and regroups a container number. */
-const EVEN_DIGITS: TextStyle = { fontVariant: ['tabular-nums'] };
-
 export const lettering = {
-  display: { ...EVEN_DIGITS, fontFamily: faces.bold, fontSize: 32, lineHeight: 40 },
+  display: { fontFamily: faces.bold, fontSize: 32, lineHeight: 40 },
   title: { fontFamily: faces.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   heading: {
-    ...EVEN_DIGITS,
     fontFamily: faces.semiBold,
     fontSize: 20,
     lineHeight: 26,
     letterSpacing: -0.2,
   },
-  subheading: { ...EVEN_DIGITS, fontFamily: faces.semiBold, fontSize: 16, lineHeight: 22 },
+  subheading: { fontFamily: faces.semiBold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: faces.regular, fontSize: 16, lineHeight: 23 },
   small: { fontFamily: faces.regular, fontSize: 14, lineHeight: 20 },
   strong: { fontFamily: faces.semiBold, fontSize: 14, lineHeight: 20 },

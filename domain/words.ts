@@ -81,7 +81,7 @@ export const FACT_NAMES: Record<keyof RecordFacts, string> = {
 };
 
 export const PHOTO_LABEL_NAMES: Record<PhotoLabel, string> = {
-  doors: 'Doors and number',
+  doors: 'Doors, number',
   left: 'Left side',
   right: 'Right side',
   front: 'Front',

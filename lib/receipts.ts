@@ -10,8 +10,14 @@ interface Receipt {
 export function useReceipt({ id, reference }: OrderSummary): Receipt {
   const { api, device } = useWorkspace();
   const { print, sharePdf } = device;
-  const page = async (): Promise<string> =>
-    (await api.orders[':id'].receipt.$get({ param: { id } })).text();
+
+  async function page(): Promise<string> {
+    const html = await (await api.orders[':id'].receipt.$get({ param: { id } })).text();
+    // On Android, a connection that breaks gives the part that arrived and no error.
+    if (!html.endsWith('</html>')) throw new Error('The connection broke off. Try again');
+    return html;
+  }
+
   return {
     print: async () => print(await page()),
     share: sharePdf && (async () => sharePdf(await page(), `Gate-in-${reference}`)),

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { AppText, ConsequenceDialog, ListRow, RowPanel, Sheet } from '@/components/core';
+import { AppText, ListRow, NoticePanel, RowPanel, Sheet } from '@/components/core';
 import { isDriver, type Role, ROLE_NAMES, ROLES, type User } from '@/domain';
+import { useJustMoved } from '@/hooks/useJustMoved';
 import { useTask } from '@/hooks/useTask';
 import { isolate } from '@/lib/format';
 import { useAccountActions } from '@/lib/people';
@@ -23,47 +24,53 @@ export function RoleSheet({ person, onClose }: RoleSheetProps): ReactElement {
   const { changeRole } = useAccountActions();
   const task = useTask();
   const [role, setRole] = useState(person.role);
-  const [handingOver, setHandingOver] = useState(false);
+  const [confirming, setConfirming] = useState(false);
+  const change = (): void =>
+    task.run(() => changeRole(person.id, role).then(onClose), { done: 'Role changed' });
 
   function save(): void {
     if (role === person.role) onClose();
-    else if (role === 'admin') setHandingOver(true);
-    else task.run(() => changeRole(person.id, role).then(onClose), { done: 'Role changed' });
+    else if (role === 'admin') setConfirming(true);
+    else change();
   }
+
+  const held = useJustMoved(Number(confirming));
+  const action = confirming
+    ? ({ label: 'Hand over', look: 'danger', held, onPress: change } as const)
+    : { label: 'Save role', onPress: save };
 
   return (
     <Sheet
-      title={person.displayName}
+      title={confirming ? 'Hand over the admin role?' : person.displayName}
       subtitle={person.email ?? person.phone ?? undefined}
       failure={task.failure}
-      action={{ label: 'Save role', busy: task.busy, onPress: save }}
+      action={{ ...action, busy: task.busy }}
       onClose={onClose}
     >
-      <RowPanel role="radiogroup" aria-label="Role">
-        {ROLES.map((option) => (
-          <ListRow
-            key={option}
-            title={ROLE_NAMES[option]}
-            caption={DUTIES[option]}
-            chosen={option === role}
-            onPress={() => setRole(option)}
-          />
-        ))}
-      </RowPanel>
-      <AppText ink="soft">
-        A new role signs them out
-        {isDriver(person.role) && ', and returns their unfinished jobs to Needs driver'}.
-      </AppText>
-      {handingOver && (
-        <ConsequenceDialog
+      {confirming ? (
+        <NoticePanel
+          tone="rose"
           icon="admin-panel-settings"
-          title="Hand over the admin role?"
-          consequence={`${isolate(person.displayName)} becomes the only admin. You become a customer and are signed out.`}
-          verb="Hand over"
-          keepVerb="Stay admin"
-          onConfirm={() => changeRole(person.id, 'admin')}
-          onClose={() => setHandingOver(false)}
+          text={`${isolate(person.displayName)} becomes the only admin. You become a customer and are signed out.`}
         />
+      ) : (
+        <>
+          <RowPanel role="radiogroup" aria-label="Role">
+            {ROLES.map((option) => (
+              <ListRow
+                key={option}
+                title={ROLE_NAMES[option]}
+                caption={DUTIES[option]}
+                chosen={option === role}
+                onPress={() => setRole(option)}
+              />
+            ))}
+          </RowPanel>
+          <AppText ink="soft">
+            A new role signs them out
+            {isDriver(person.role) && ', and returns their unfinished jobs to Needs driver'}.
+          </AppText>
+        </>
       )}
     </Sheet>
   );

@@ -30,7 +30,7 @@ export function CaptureForm({ record, previous }: CaptureFormProps): ReactElemen
       <ScrollBody>
         <Panel tone="gold">
           <Column centred>
-            <AppText variant="display" ink="gold" centred>
+            <AppText variant="display" figures ink="gold" centred>
               {formatContainerNo(record.order.containerNo)}
             </AppText>
             <AppText ink="soft" centred>

@@ -22,10 +22,11 @@ interface ShotGridProps {
 /** The photos taken so far, then a vacant tile for each shot that is still suggested. */
 export function ShotGrid({ draft, intake }: ShotGridProps): ReactElement {
   const workspace = useWorkspace();
-  const [openName, setOpenName] = useState<string | null>(null);
+  // By place, so that the sheet stays open on a retake.
+  const [openAt, setOpenAt] = useState(-1);
   const { record } = draft;
   const { photos } = record;
-  const opened = photos.find(({ name }) => name === openName);
+  const opened = photos[openAt];
   const suggested = missingShots(record).slice(0, LIMITS.photosPerRecord - photos.length);
 
   function shoot(shot: Shot): void {
@@ -48,7 +49,7 @@ export function ShotGrid({ draft, intake }: ShotGridProps): ReactElement {
               ink="main"
               caption={label ? PHOTO_LABEL_NAMES[label] : `Photo ${index + 1}`}
               label={`Open photo ${index + 1}`}
-              onPress={() => setOpenName(name)}
+              onPress={() => setOpenAt(index)}
             >
               <DevicePhoto name={name} alt={`Shot ${index + 1}`} />
             </PhotoTile>
@@ -74,7 +75,7 @@ export function ShotGrid({ draft, intake }: ShotGridProps): ReactElement {
           photo={opened}
           remark={intake.remark}
           onRetake={() => shoot({ source: 'camera', label: opened.label, replaces: opened.name })}
-          onClose={() => setOpenName(null)}
+          onClose={() => setOpenAt(-1)}
         />
       )}
     </Section>

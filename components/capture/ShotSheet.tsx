@@ -29,6 +29,11 @@ export function ShotSheet({
   const task = useTask();
   const { record, enter } = draft;
 
+  function remove(): void {
+    onClose();
+    task.run(() => removePhoto(workspace, record, photo.name), { failed: 'Not removed' });
+  }
+
   function relabel(label: PhotoLabel): void {
     enter((stored) => ({
       ...stored,
@@ -58,9 +63,7 @@ export function ShotSheet({
           size="gate"
           icon="delete-outline"
           label="Remove"
-          onPress={() =>
-            task.run(() => removePhoto(workspace, record, photo.name), { failed: 'Not removed' })
-          }
+          onPress={remove}
         />
       </Row>
       <ProblemLine problem={remark} />

@@ -10,6 +10,8 @@ interface AppTextProps extends TextProps {
   centred?: boolean;
   /** Takes the rest of its row, and wraps there. */
   fill?: boolean;
+  /** Digits of one width, or a space beside a 1 or a 7 closes up and regroups a container number. */
+  figures?: boolean;
 }
 
 const PLAIN_INKS = {
@@ -29,6 +31,7 @@ export function AppText({
   ink = 'main',
   centred,
   fill,
+  figures,
   style,
   ...props
 }: AppTextProps): ReactElement {
@@ -41,6 +44,7 @@ export function AppText({
         { color: colourOf(ink) },
         centred && styles.centred,
         fill && styles.fill,
+        figures && styles.figures,
         style,
       ]}
       {...props}
@@ -53,4 +57,5 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1, textAlign: 'left' },
   centred: { textAlign: 'center' },
   fill: { flex: 1 },
+  figures: { fontVariant: ['tabular-nums'] },
 });

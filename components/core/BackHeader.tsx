@@ -25,7 +25,7 @@ export function BackHeader({ title, subtitle, parent, children }: BackHeaderProp
         )}
         <Row wrap spread gap="xs" style={styles.rest}>
           <Column style={styles.titles}>
-            <AppText variant="heading" role="heading">
+            <AppText variant="heading" role="heading" figures={/\d/.test(title)}>
               {title}
             </AppText>
             {subtitle ? (

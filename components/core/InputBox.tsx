@@ -1,48 +1,43 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { corner, faces, gap, lettering, measure, palette, tones } from '@/constants/design';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { type TextInput as NativeInput, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { corner, gap, measure, palette, tones } from '@/constants/design';
 import type { IconName } from '@/constants/signals';
 import { Glyph } from './Glyph';
 
-export interface InputBoxProps extends Omit<TextInputProps, 'onChange'> {
+export interface InputBoxProps extends Omit<
+  TextInputProps,
+  'label' | 'onChange' | 'ref' | 'value'
+> {
   label: string;
   value: string;
   onChange: (text: string) => void;
-  wrong?: boolean;
   icon?: IconName;
   trail?: ReactNode;
-  ref?: Ref<TextInput>;
+  ref?: Ref<NativeInput>;
 }
 
-// Not Paper's field, whose fixed height clips large type and whose animation warns in a browser.
-export function InputBox({
-  label,
-  onChange,
-  wrong,
-  icon,
-  trail,
-  ...input
-}: InputBoxProps): ReactElement {
-  const [focused, setFocused] = useState(false);
+export function InputBox({ label, onChange, icon, trail, ...input }: InputBoxProps): ReactElement {
+  // Paper gives a field a fixed height, so it has to be told about large type.
+  const height = measure.field * Math.max(1, Math.sqrt(useWindowDimensions().fontScale));
+  const room = {
+    paddingLeft: icon ? measure.target : gap.md,
+    paddingRight: trail ? measure.target : gap.md,
+  };
+
   return (
     <View>
       <TextInput
+        mode="outlined"
         aria-label={label}
         onChangeText={onChange}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={2}
         placeholderTextColor={palette.inkMuted}
-        cursorColor={tones.amber.ink}
-        style={[
-          styles.input,
-          icon && styles.afterIcon,
-          trail ? styles.beforeTrail : null,
-          input.multiline && styles.lines,
-          focused && styles.focused,
-          wrong && styles.wrong,
-        ]}
+        activeOutlineColor={tones.amber.ink}
+        outlineStyle={{ borderWidth: 1, borderRadius: corner.field, backgroundColor: palette.wash }}
+        style={[styles.field, !input.multiline && { height }]}
+        contentStyle={[room, input.multiline && { minHeight: 1.75 * height, paddingTop: gap.ms }]}
         {...input}
       />
       {icon && (
@@ -56,25 +51,7 @@ export function InputBox({
 }
 
 const styles = StyleSheet.create({
-  input: {
-    minHeight: measure.field,
-    paddingHorizontal: gap.md,
-    paddingVertical: gap.ms,
-    borderWidth: 1,
-    borderRadius: corner.field,
-    borderColor: palette.hairlineStrong,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    backgroundColor: palette.wash,
-    color: palette.ink,
-    fontFamily: faces.regular,
-    fontSize: lettering.body.fontSize,
-  },
-  focused: { borderColor: tones.amber.ink, outlineWidth: 3, outlineColor: tones.amber.fill },
-  wrong: { borderColor: tones.rose.ink },
-  lines: { minHeight: 92, textAlignVertical: 'top' },
-  afterIcon: { paddingLeft: measure.target },
-  beforeTrail: { paddingRight: measure.target },
+  field: { backgroundColor: 'transparent' },
   slot: {
     position: 'absolute',
     top: 0,

@@ -24,12 +24,14 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const atFoot = placement === 'bottom';
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -37,16 +39,19 @@ export function Overlay({
         behavior="padding"
         style={[styles.scrim, styles[placement], { paddingTop: top + gap.lg }]}
       >
-        <Surface
-          mode="flat"
+        <View
           style={[
-            styles.surface,
+            styles.body,
             { maxWidth: width },
-            placement === 'bottom' ? [styles.sheet, { paddingBottom: bottom }] : styles.dialog,
+            atFoot ? { paddingBottom: bottom } : styles.raised,
           ]}
         >
+          {/* Behind the content and not around it: on iOS a Surface would not shrink for the keyboard. */}
+          <Surface mode="flat" style={[styles.surface, atFoot && styles.footless]}>
+            {null}
+          </Surface>
           {children}
-        </Surface>
+        </View>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -62,17 +67,18 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', backgroundColor: palette.scrim },
   bottom: { justifyContent: 'flex-end' },
   centre: { justifyContent: 'center', paddingHorizontal: gap.margin },
+  body: { zIndex: 1, width: '100%', flexShrink: 1 },
+  raised: { marginBottom: gap.lg },
   surface: {
-    zIndex: 1,
-    width: '100%',
-    flexShrink: 1,
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    flex: 1,
     borderWidth: 1,
+    borderRadius: corner.sheet,
     borderColor: palette.hairline,
   },
-  sheet: {
-    borderTopLeftRadius: corner.sheet,
-    borderTopRightRadius: corner.sheet,
-    borderBottomWidth: 0,
-  },
-  dialog: { marginBottom: gap.lg, borderRadius: corner.sheet },
+  footless: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

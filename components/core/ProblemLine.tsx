@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { IconLine } from './IconLine';
 
 interface ProblemLineProps {
@@ -7,6 +7,11 @@ interface ProblemLineProps {
 }
 
 export function ProblemLine({ problem }: ProblemLineProps): ReactElement | null {
+  // A browser reads out the alert role by itself. A phone has to be asked.
+  useEffect(() => {
+    if (problem) AccessibilityInfo.announceForAccessibility(problem);
+  }, [problem]);
+
   if (!problem) return null;
   return (
     <View role="alert">

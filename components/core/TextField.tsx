@@ -47,7 +47,7 @@ export function TextField({
       problem={problem}
     >
       <InputBox
-        wrong={Boolean(problem)}
+        error={Boolean(problem)}
         trail={trail}
         {...(secret && { secureTextEntry: !shown, autoCapitalize: 'none', autoCorrect: false })}
         {...input}

@@ -55,7 +55,9 @@ export function InboxCard({
           />
           <Column fill>
             <Row wrap spread gap="xs">
-              <AppText variant="subheading">{formatContainerNo(order.containerNo)}</AppText>
+              <AppText variant="subheading" figures>
+                {formatContainerNo(order.containerNo)}
+              </AppText>
               {order.quoteAmount && (
                 <AppText variant="subheading" ink="gold">
                   {money(order.quoteAmount)}

@@ -22,7 +22,7 @@ export function JobCard({ order }: JobCardProps): ReactElement {
       onPress={begin}
       notice={turn?.waiting && <NoticePanel icon="hourglass-top" text={turn.waiting} />}
     >
-      <PillButton look="plain" size="gate" label="Details" onPress={details} />
+      <PillButton grow={!ready} look="plain" size="gate" label="Details" onPress={details} />
       {ready ? (
         <PillButton grow size="gate" icon="photo-camera" label={turn.label} onPress={begin} />
       ) : (

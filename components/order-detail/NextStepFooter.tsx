@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText, FooterBar, PillButton, Row } from '@/components/core';
 import { type Decision, DecisionSheet } from '@/components/decisions';
-import { faultBlock, nextMilestone, type Order } from '@/domain';
+import { faultBlock, nextMilestone, type Order, theMilestone } from '@/domain';
 import { useJustMoved } from '@/hooks/useJustMoved';
+import { useUnsentRecords } from '@/hooks/useLocalRecords';
 import { useShortcuts } from '@/hooks/useShortcuts';
 import { useWorkspace } from '@/lib/workspace';
 import { nextStepLine } from './next-step';
@@ -28,7 +30,11 @@ export function NextStepFooter({ order, onDecided }: NextStepFooterProps): React
   const [main, ...others] = offers;
   const gateBlock =
     nextMilestone(order) === 'gate_out' ? faultBlock(order.faults, 'Gate-out') : null;
-  const warning = gateBlock?.message ?? blocked;
+  const [unsent] = useUnsentRecords(order.id);
+  const warning =
+    gateBlock?.message ??
+    blocked ??
+    (unsent && `Nobody else sees ${theMilestone(unsent.type)} until it syncs`);
   const line = warning ?? nextStepLine(order, viewer);
 
   return (
@@ -45,6 +51,7 @@ export function NextStepFooter({ order, onDecided }: NextStepFooterProps): React
               {others.reverse().map((offer) => (
                 <PillButton
                   key={offer.label}
+                  grow
                   size="main"
                   held={held}
                   {...offer}
@@ -52,7 +59,9 @@ export function NextStepFooter({ order, onDecided }: NextStepFooterProps): React
                   look="plain"
                 />
               ))}
-              <PillButton grow size="main" held={held} {...main} />
+              <View style={styles.main}>
+                <PillButton size="main" held={held} {...main} />
+              </View>
             </Row>
           )}
         </FooterBar>
@@ -63,3 +72,7 @@ export function NextStepFooter({ order, onDecided }: NextStepFooterProps): React
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  main: { flexGrow: 6, maxWidth: '100%' },
+});

@@ -47,7 +47,8 @@ export function useOffers(
     const outcome = { done: 'Order accepted', detail: orderName(order), failed: 'Not accepted' };
     offers.push(
       {
-        label: 'Accept order',
+        label: 'Accept',
+        spoken: 'Accept order',
         icon: 'check',
         shortcut: 'a',
         busy,

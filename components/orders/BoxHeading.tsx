@@ -14,7 +14,9 @@ export function BoxHeading({ order, children }: BoxHeadingProps): ReactElement {
     <Row gap="ms">
       <Disc size={48} text={order.containerType} />
       <Column fill>
-        <AppText variant="heading">{formatContainerNo(order.containerNo)}</AppText>
+        <AppText variant="heading" figures>
+          {formatContainerNo(order.containerNo)}
+        </AppText>
         <Row wrap spread gap="xs">
           <AppText ink="muted">{order.reference}</AppText>
           {children}

@@ -62,13 +62,13 @@ function formOf({ box, type, op, notes }: Story, planned: number, index: number)
   };
 }
 
-/** Takes one order as far as its story goes, on a clock of its own that starts in the past. */
-export async function playStory(
+/** Takes one order as far as its story goes. It yields the time of each step before taking it. */
+export async function* playStory(
   server: Backend,
   cast: Cast,
   story: Story,
   index: number,
-): Promise<void> {
+): AsyncGenerator<number, void> {
   const planned = Math.floor((Date.now() + story.at * HOUR) / QUARTER) * QUARTER;
   const waited = story.upTo === 'submitted' ? (32 - index) * 7 * MINUTE : (40 - index) * QUARTER;
   let clock = Math.min(planned, Date.now()) - waited;
@@ -76,52 +76,50 @@ export async function playStory(
   const trucking = story.op === 'trucking';
   const customer = cast[story.by];
   const manager = trucking ? cast.transport : cast.manager;
-  const crew =
-    index % 4 === 2
-      ? { stacker_driver: cast.stacker2, truck_driver: cast.trucker2 }
-      : { stacker_driver: cast.stacker, truck_driver: cast.trucker };
+  const crew = story.fault
+    ? { stacker_driver: cast.stacker2, truck_driver: cast.trucker2 }
+    : { stacker_driver: cast.stacker, truck_driver: cast.trucker };
 
+  yield clock;
   const placed = await createOrder(backend, customer, formOf(story, planned, index));
-  async function step(actor: User, rule: Rule): Promise<void> {
-    clock += 9 * MINUTE;
+  async function* step(actor: User, rule: Rule): AsyncGenerator<number, void> {
+    yield (clock += 9 * MINUTE);
     await changeOrder(backend, actor, placed.id, rule);
   }
 
   if (story.upTo === 'submitted') return;
-  if (story.upTo === 'cancelled') return step(customer, cancelOrder);
+  if (story.upTo === 'cancelled') return yield* step(customer, cancelOrder);
   if (story.upTo === 'declined') {
     const form = { reason: DECLINE_REASONS[0], suggestedTime: toInstant(planned + DAY) };
-    return step(manager, (order, act) => declineOrder(order, act, form));
+    return yield* step(manager, (order, act) => declineOrder(order, act, form));
   }
 
   const amount = String(620 + index * 10);
-  if (trucking) await step(manager, (order, act) => quoteOrder(order, act, { amount }));
+  if (trucking) yield* step(manager, (order, act) => quoteOrder(order, act, { amount }));
   if (story.upTo === 'quoted') return;
-  await (trucking
+  yield* trucking
     ? step(customer, (order, act) => confirmQuote(order, act, amount))
-    : step(manager, acceptOrder));
+    : step(manager, acceptOrder);
   if (story.upTo === 'agreed') return;
 
   for (const role of rolesWithWork(placed)) {
-    await step(manager, (order, act) => assignDrivers(order, act, { [role]: crew[role] }));
+    yield* step(manager, (order, act) => assignDrivers(order, act, { [role]: crew[role] }));
   }
   for (const [move, type] of sequenceOf(placed).slice(0, story.upTo).entries()) {
-    clock = planned + 6 * MINUTE + move * 3 * HOUR;
+    yield (clock = planned + 6 * MINUTE + move * 3 * HOUR);
     await recordMove(backend, crew[driverRoleFor(type)], placed, type, story.condition);
   }
   for (const update of story.fault ? FAULT_STEPS[story.fault] : []) {
     const answering = update.status === 'approved' || update.status === 'rejected';
-    await step(answering ? customer : manager, (order, act) =>
+    yield* step(answering ? customer : manager, (order, act) =>
       updateFault(order, act, order.faults[0]?.id ?? '', update),
     );
   }
   if (story.released) {
     clock += 3 * DAY;
-    await step(manager, (order, act) =>
-      releaseContainer(order, act, {
-        releasedAt: act.now,
-        note: 'Collected by the customer’s own truck.',
-      }),
+    const note = 'Collected by the customer’s own truck.';
+    yield* step(manager, (order, act) =>
+      releaseContainer(order, act, { releasedAt: act.now, note }),
     );
   }
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { issueCode } from '@/backend/auth/codes';
 import { signInWithCode } from '@/backend/auth/service';
 import type { Backend } from '@/backend/backend';
@@ -40,9 +41,22 @@ async function setPrices(backend: Backend, admin: User): Promise<void> {
   }
 }
 
+/** Always takes the step that is due first, so that references and notifications follow the clock. */
+async function playInTimeOrder(stories: AsyncGenerator<number, void>[]): Promise<void> {
+  const queue = stories.map((steps) => ({ steps, due: 0 }));
+  for (let story = queue.shift(); story; story = queue.shift()) {
+    const next = await story.steps.next();
+    if (!next.done) queue.push({ ...story, due: next.value });
+    queue.sort((a, b) => a.due - b.due);
+  }
+}
+
 /** Fills an empty database through the real services. */
 export async function seedDemoYard(backend: Backend): Promise<void> {
   const cast = await signEveryoneUp(backend);
   await setPrices(backend, cast.admin);
-  for (const [index, story] of STORIES.entries()) await playStory(backend, cast, story, index);
+  await playInTimeOrder(STORIES.map((story, index) => playStory(backend, cast, story, index)));
+  await backend.db.execute(
+    sql`update notifications set read = created_at < now() - interval '3 hours'`,
+  );
 }
