@@ -7,6 +7,7 @@ import {
   isInYard,
   isOpen,
   missingDrivers,
+  type Notice,
   type Order,
   photoUrlsOf,
   rolesWithWork,
@@ -119,6 +120,12 @@ export function newOrderRow(change: Change, number: number): OrderRow {
   };
 }
 
+/** A customer who has since become staff can no longer open their old order, so is told nothing. */
+function addressOf(to: Notice['to'], order: Order): Pick<NoticeRow, 'userId' | 'role'> {
+  if (typeof to !== 'string') return { userId: null, role: to.role };
+  return { userId: to, role: to === order.customerId ? 'customer' : null };
+}
+
 /** domain/ never mutates, so a record or a fault that is the same object as before is unchanged. */
 export function dependentRows({ order, before, notices, officeOnly }: Revision): DependentRows {
   const orderId = order.id;
@@ -145,8 +152,7 @@ export function dependentRows({ order, before, notices, officeOnly }: Revision):
     })),
     notices: notices.map(({ to, title, text }) => ({
       orderId,
-      userId: typeof to === 'string' ? to : null,
-      role: typeof to === 'string' ? null : to.role,
+      ...addressOf(to, order),
       actorId: order.activity.at(-1)?.actorId,
       title,
       text,

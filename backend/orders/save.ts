@@ -69,8 +69,9 @@ async function write(db: Db, head: SQL, revisions: readonly Revision[]): Promise
         from json_to_recordset(${JSON.stringify(all('notices'))}) as r(
             "orderId" uuid, "userId" uuid, role role, "actorId" uuid, title text, text text, at timestamptz),
           lateral (
-            select r."userId" as id
-            union all select id from users where r.role is not null and role = r.role) addressee
+            select id from users
+            where id = r."userId" and role = coalesce(r.role, role) and deleted_at is null
+            union all select id from users where r."userId" is null and role = r.role) addressee
         ${IF_SAVED} and addressee.id <> r."actorId"
         returning ${sql.raw(NOTIFICATION_COLUMNS)}),
       events as (
