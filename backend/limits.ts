@@ -7,7 +7,7 @@ export const SERVER_LIMITS = {
   photoBytes: 20 * 1024 * 1024,
   photoPixels: 52_000_000,
   photoEdge: 20_000,
-  /** Progressive and interlaced images, and WebP, cannot be decoded a few lines at a time. */
+  /** For all but baseline JPEG, the one kind that can be shrunk as it is decoded. */
   unstreamablePhotoPixels: 13_000_000,
   socketMessageBytes: 4096,
   socketsPerAccount: 50,

@@ -135,3 +135,17 @@ test('the admin finds people by name, email or role, a page at a time', async ({
   expect(await listAll(admin, '/users', { role: 'truck_driver' })).toEqual([trucker.user]);
   expect(await listAll(admin, '/users', { q: '%' })).toEqual([]);
 });
+
+test('a customer who has become staff is told nothing more of their old orders', async ({
+  yard,
+}) => {
+  const { admin, manager, stacker } = yard;
+  const person = await yard.addPerson('customer', 'Nel Newhire');
+  const order = await perform(manager, await place(person), 'accept', { driverId: stacker.id });
+  await record(stacker, order, 'gate_in');
+  await perform(manager, order, 'release', { releasedAt: inHours(0) });
+  await giveRole(admin, person, 'truck_driver');
+
+  await perform(manager, order, 'faults', { description: 'Dent' });
+  expect(await toldOf(await signedInAgain(yard, person), order)).toEqual([]);
+});

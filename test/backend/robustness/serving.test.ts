@@ -73,3 +73,19 @@ test('the web app is served at each of its routes, with scripts compressed and c
   expect(await get('/_expo/gone.js')).toMatchObject({ status: 404, 'cache-control': 'no-cache' });
   expect(await yard.customer.call('GET', '/nowhere')).toMatchObject(refusal(404, 'not_found'));
 });
+
+test('a request that loses its database connection is told to try again', async ({ ownYard }) => {
+  const { customer, backend, sql } = await ownYard();
+  const holder = await backend.db.$client.connect();
+  await holder.query('begin; lock table price_rules');
+  const answer = customer.call('GET', '/price-rules').finally(() => holder.release(true));
+  const cutTheWaiter = () =>
+    sql(
+      'select pg_terminate_backend(pid) from pg_stat_activity where $1 = any(pg_blocking_pids(pid))',
+      [holder.processID],
+    );
+  await expect.poll(cutTheWaiter, { timeout: 20_000 }).toHaveLength(1);
+
+  expect(await answer).toMatchObject(refusal(503, 'unavailable'));
+  expect((await customer.call('GET', '/price-rules')).status).toBe(200);
+});
