@@ -1,22 +1,10 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  DatePickerModal,
-  enGB,
-  registerTranslation,
-  TimePickerModal,
-} from 'react-native-paper-dates';
 import { corner, gap, measure, palette, tones } from '@/constants/design';
 import { type Instant, toInstant } from '@/domain';
-import { useNow } from '@/hooks/useNow';
-import { formatClock, formatDay } from '@/lib/format';
-import { AppText } from './AppText';
-import { Glyph } from './Glyph';
 import { Row } from './Row';
 import { Section } from './Section';
-import { Tappable } from './Tappable';
-
-registerTranslation('en-GB', enGB);
+import { TimePart } from './time-part/TimePart';
 
 interface TimeFieldProps {
   label: string;
@@ -28,6 +16,8 @@ interface TimeFieldProps {
   children?: ReactNode;
 }
 
+const PARTS = ['date', 'time'] as const;
+
 export function TimeField({
   label,
   value,
@@ -36,65 +26,20 @@ export function TimeField({
   hint,
   children,
 }: TimeFieldProps): ReactElement {
-  const now = useNow();
-  const [picking, setPicking] = useState<'date' | 'time' | null>(null);
-  const current = new Date(value);
-  const parts = [
-    { part: 'date', icon: 'event', text: formatDay(value, now) },
-    { part: 'time', icon: 'schedule', text: formatClock(value) },
-  ] as const;
-
-  // The picker gives a day as its last millisecond, so only its date is taken.
-  function choose(day: Date, hours: number, minutes: number): void {
-    setPicking(null);
-    onChange(toInstant(new Date(day.getFullYear(), day.getMonth(), day.getDate(), hours, minutes)));
-  }
-
   return (
     <Section label={label} hint={hint} problem={problem}>
       <Row wrap>
-        {parts.map(({ part, icon, text }) => (
-          <Tappable
+        {PARTS.map((part) => (
+          <TimePart
             key={part}
-            aria-label={`Change the ${part}, ${text}`}
-            onPress={() => setPicking(part)}
+            part={part}
+            value={value}
+            onChange={(time) => onChange(toInstant(time))}
             style={[styles.box, problem ? styles.wrong : null]}
-          >
-            <Glyph name={icon} ink="muted" />
-            <AppText variant="body" fill>
-              {text}
-            </AppText>
-            <Glyph name="expand-more" ink="muted" />
-          </Tappable>
+          />
         ))}
       </Row>
       {children}
-      {picking === 'date' && (
-        <DatePickerModal
-          visible
-          locale="en-GB"
-          mode="single"
-          startWeekOnMonday
-          date={current}
-          editIcon="edit"
-          calendarIcon="event"
-          onDismiss={() => setPicking(null)}
-          onConfirm={({ date = current }) => choose(date, current.getHours(), current.getMinutes())}
-        />
-      )}
-      {picking === 'time' && (
-        <TimePickerModal
-          visible
-          locale="en-GB"
-          use24HourClock
-          hours={current.getHours()}
-          minutes={current.getMinutes()}
-          keyboardIcon="keyboard"
-          clockIcon="schedule"
-          onDismiss={() => setPicking(null)}
-          onConfirm={({ hours, minutes }) => choose(current, hours, minutes)}
-        />
-      )}
     </Section>
   );
 }

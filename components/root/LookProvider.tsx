@@ -29,10 +29,24 @@ const NAVIGATION_THEME = {
   colors: { ...DarkTheme.colors, background: palette.page },
 };
 
-// Paper's own icon font would add 1.3 MB.
+// Paper's own icon font is left out (see metro.config.js), and the pickers ask for these by its names.
+const PAPER_ICONS: Record<string, IconName> = {
+  'calendar-blank': 'event',
+  'clock-outline': 'schedule',
+  'keyboard-outline': 'keyboard',
+  'menu-down': 'arrow-drop-down',
+  'menu-up': 'arrow-drop-up',
+  'pencil-outline': 'edit',
+};
+
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
   icon: ({ name, color, size }) => (
-    <MaterialIcons aria-hidden name={name as IconName} color={color} size={size} />
+    <MaterialIcons
+      aria-hidden
+      name={PAPER_ICONS[name] ?? (name as IconName)}
+      color={color}
+      size={size}
+    />
   ),
 };
 
