@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { AppText, Column, Disc, RoundButton, Tappable } from '@/components/core';
 import { corner, gap, glow, measure, palette, tones } from '@/constants/design';
 import type { Signal } from '@/constants/signals';
@@ -19,6 +19,12 @@ export function ToastCard({
   onOpen,
   onDismiss,
 }: ToastCardProps): ReactElement {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title);
+  }, [title, detail]);
+
   function open(): void {
     onDismiss();
     onOpen?.();
