@@ -11,14 +11,17 @@ interface AppRootProps {
   services: Services;
 }
 
+/** Must render only once: ExpoRoot starts every screen afresh each time that it renders. */
 export function AppRoot({ routes, services }: AppRootProps): ReactElement {
-  const signedIn = useSession(({ session }) => Boolean(session));
-
   // A browser fetches each screen when it is first opened, which would be too late with no signal.
-  useEffect(() => {
-    if (signedIn && Platform.OS === 'web')
-      void Promise.allSettled(routes.keys().map((key) => routes(key)));
-  }, [routes, signedIn]);
+  useEffect(
+    () =>
+      useSession.subscribe(({ session }) => {
+        if (session && Platform.OS === 'web')
+          void Promise.allSettled(routes.keys().map((key) => routes(key)));
+      }),
+    [routes],
+  );
 
   return (
     <ServicesContext value={services}>
