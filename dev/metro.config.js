@@ -1,5 +1,4 @@
 const { dirname } = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const metroConfig = require('../scripts/metro');
 
-const config = getDefaultConfig(module.path);
-module.exports = { ...config, watchFolders: [dirname(module.path)] };
+module.exports = { ...metroConfig(module.path), watchFolders: [dirname(module.path)] };

@@ -32,11 +32,6 @@ export async function exportApp(
     folder,
     ...flags,
   ];
-  const env = {
-    API_URL: apiUrl,
-    EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-    EXPO_UNSTABLE_TREE_SHAKING: '1',
-  };
-  const [code] = (await once(expo(args, env), 'exit')) as [number];
+  const [code] = (await once(expo(args, { API_URL: apiUrl }), 'exit')) as [number];
   if (code !== 0) throw new Error(`The ${platforms.join(' and ')} export failed`);
 }
