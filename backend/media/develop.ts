@@ -12,6 +12,8 @@ const MOST_BYTES_KEPT = 3 * 2 ** 20;
 
 // Each picture is seen once, so libvips's cache would only hold memory and open files.
 sharp.cache(false);
+// Each further thread needs buffers of its own. `npm start` sets MALLOC_ARENA_MAX for the same end.
+sharp.concurrency(1);
 
 /** Many large pictures then need little more memory than one. */
 const reencoding = pLimit(1);
