@@ -1,0 +1,136 @@
+import { inHours, yardOrder } from '../support/yard';
+import { expect, test } from './fixture';
+import { button, card, choose, field, press, sees, shown, tab } from './steps';
+
+const place = (yard, terms?) => yard.customer.ok('POST', '/orders', yardOrder(terms));
+const listed = (page, ...orders) =>
+  expect(page.getByRole('article')).toHaveText(
+    orders.map(({ reference }) => new RegExp(reference)),
+  );
+
+test('orders are grouped by day, and can be searched, filtered and sorted', async ({
+  yard,
+  visit,
+}) => {
+  const later = await place(yard, { plannedTime: inHours(72), containerNo: 'CSQU3054383' });
+  const tomorrow = await place(yard, { plannedTime: inHours(24), containerType: '40HQ' });
+  const overdue = await place(yard, { plannedTime: inHours(-0.5) });
+  const page = await visit(yard.manager);
+  await expect(page.getByRole('heading')).toHaveText(['Inbox', 'Overdue', 'Tomorrow', 'Later']);
+  await listed(page, overdue, tomorrow, later);
+
+  await field(page, 'Search').fill('qu 305-43');
+  await listed(page, later);
+  await field(page, 'Search').fill('%');
+  await sees(page, 'No matches');
+  await press(page, 'Clear');
+
+  await press(page, 'Sort and filter');
+  await choose(page, 'Longest waiting');
+  await listed(page, later, tomorrow, overdue);
+  await choose(page, '40HQ');
+  await listed(page, tomorrow);
+});
+
+test('an arriving order moves no button until the manager asks for it', async ({ yard, visit }) => {
+  const waiting = await place(yard, { plannedTime: inHours(50) });
+  const page = await visit(yard.manager);
+  const accept = button(card(page, waiting), 'Accept');
+  await sees(page, 'Live');
+  await sees(page, 'Select');
+  const before = await accept.boundingBox();
+
+  const urgent = await place(yard, { plannedTime: inHours(1) });
+  await listed(page, waiting, urgent);
+  expect((await accept.boundingBox()).y).toBe(before.y);
+
+  await press(page, 'Show 1 arrival');
+  await listed(page, urgent, waiting);
+});
+
+test('scrolling brings the next page, and selecting all reaches beyond the first', async ({
+  yard,
+  visit,
+}) => {
+  await Promise.all(Array.from({ length: 59 }, () => place(yard)));
+  const last = await place(yard, { plannedTime: inHours(99) });
+  const page = await visit(yard.manager);
+  await press(page, 'Select');
+  await press(page, 'Select all without flags');
+  await sees(page, '60 selected');
+
+  await page.goto('/inbox');
+  await page.mouse.move(200, 500);
+  await expect
+    .poll(() => page.mouse.wheel(0, 3000).then(() => card(page, last).count()), {
+      intervals: [200],
+      timeout: 30_000,
+    })
+    .toBe(1);
+});
+
+test('the Inbox catches up after its socket has silently died', async ({ yard, visit }) => {
+  const withdrawn = await place(yard);
+  let dead = false;
+  const page = await visit(yard.manager, '/', {
+    before: async (page) => {
+      await page.clock.install();
+      await page.routeWebSocket(/events/, (socket) => {
+        socket.connectToServer().onMessage((message) => dead || socket.send(message));
+      });
+    },
+  });
+  await sees(page, 'Live');
+  await listed(page, withdrawn);
+  await page.waitForLoadState('networkidle');
+
+  dead = true;
+  await yard.customer.ok('POST', `/orders/${withdrawn.id}/cancel`, {});
+  const missed = await place(yard);
+  await page.clock.fastForward(30_000);
+  await sees(page, 'Offline');
+
+  dead = false;
+  await expect
+    .poll(() =>
+      page.clock.fastForward(15_000).then(() =>
+        shown(page, 'Live')
+          .waitFor({ timeout: 3000 })
+          .then(
+            () => true,
+            () => false,
+          ),
+      ),
+    )
+    .toBe(true);
+  await listed(page, missed);
+  await expect(tab(page, 'New')).toHaveAccessibleName('New 1');
+});
+
+test('when the server fails, the cached list stays, with a retry', async ({ yard, visit }) => {
+  const first = await place(yard);
+  const page = await visit(yard.manager);
+  await sees(page, 'Live');
+  await listed(page, first);
+  await page.route('**/api/inbox*', (route) =>
+    route.fulfill({ status: 502, body: '<h1>Bad gateway</h1>' }),
+  );
+
+  const second = await place(yard);
+  await sees(page, 'Could not refresh. This may be out of date.');
+  await listed(page, first);
+  await tab(page, 'Needs driver').click();
+  await sees(page, 'Could not load this');
+
+  await page.unrouteAll();
+  await press(page, 'Retry');
+  await sees(page, 'No order needs a driver');
+  await tab(page, 'New').click();
+  await listed(page, first, second);
+});
+
+test('a planned time shows yard time beside it in another zone', async ({ yard, visit }) => {
+  const order = await place(yard, { plannedTime: `${inHours(72).slice(0, 10)}T09:00:00Z` });
+  const page = await visit(yard.manager, '/', { timezoneId: 'Asia/Shanghai' });
+  await expect(card(page, order)).toContainText('17:00 (09:00 yard time)');
+});

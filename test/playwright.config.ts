@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumPath } from '../dev/chromium';
+
+export default defineConfig({
+  testDir: 'browser',
+  outputDir: '../test-results',
+  tsconfig: '../tsconfig.json',
+  globalSetup: './support/template.ts',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: chromiumPath() },
+    actionTimeout: 15_000,
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'UTC',
+    screenshot: 'only-on-failure',
+  },
+});
