@@ -78,7 +78,7 @@ test.for([
     const { email } = yard.manager.user;
     const guess = (turn: number, password = 'wrong') =>
       logIn(yard, email, password, from(guesser.replace('N', `${turn}`)));
-    await times(10, guess);
+    expect(countOf(await times(10, guess), 401)).toBe(10);
     expect(await guess(10, PASSWORD)).toMatchObject(TOO_MANY);
     expect((await logIn(yard, email, PASSWORD, from(owner))).status).toBe(200);
   },
