@@ -40,10 +40,15 @@ export function formatTime(instant: Instant, now: Instant): string {
 
 /** What the yard's clock shows at that instant, or null when the device's shows the same. */
 export function formatYardClock(instant: Instant, timeZone: string): string | null {
-  const day = format(instant, { ...DAY_PARTS, timeZone });
-  const clock = format(instant, { ...CLOCK_PARTS, timeZone });
-  if (day !== format(instant, DAY_PARTS)) return `${day}, ${clock} yard time`;
-  return clock === formatClock(instant) ? null : `${clock} yard time`;
+  try {
+    const day = format(instant, { ...DAY_PARTS, timeZone });
+    const clock = format(instant, { ...CLOCK_PARTS, timeZone });
+    if (day !== format(instant, DAY_PARTS)) return `${day}, ${clock} yard time`;
+    return clock === formatClock(instant) ? null : `${clock} yard time`;
+  } catch {
+    // Hermes takes its zones from the phone's system, which may be older than the zone's name.
+    return null;
+  }
 }
 
 export function formatWait(since: Instant, now: Instant): string {

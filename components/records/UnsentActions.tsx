@@ -23,6 +23,12 @@ export function UnsentActions({ record }: UnsentActionsProps): ReactElement {
     });
   }
 
+  async function discard(): Promise<void> {
+    await logbook.remove(record);
+    // The order's next record may have been waiting behind this one.
+    sender.flush().catch(console.warn);
+  }
+
   return (
     <Row wrap>
       {(refused || state === 'failed') && (
@@ -45,7 +51,7 @@ export function UnsentActions({ record }: UnsentActionsProps): ReactElement {
           verb="Discard record"
           keepVerb="Keep record"
           done="Record discarded"
-          onConfirm={() => logbook.remove(record)}
+          onConfirm={discard}
           onClose={() => setDiscarding(false)}
         />
       )}

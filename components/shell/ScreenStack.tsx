@@ -1,5 +1,5 @@
-import { router, Stack } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import { router, Stack, usePathname, useSegments } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTheme } from 'react-native-paper';
 import { stayInTouch } from '@/lib/live/stay-in-touch';
 import { openCapture, openOrder } from '@/lib/navigation';
@@ -15,10 +15,15 @@ export function ScreenStack(): ReactElement {
   const stillness = useTheme().animation.scale === 0;
   // Keeps the notification toggle current for the alerts, whichever screen is open.
   useMe();
+  // The redirect to the home tab would replace a screen that was opened ahead of it.
+  const [group] = useSegments();
+  const path = usePathname();
+  const [landed, setLanded] = useState(false);
+  if (!landed && group === '(yard)' && path !== '/') setLanded(true);
 
   useEffect(() => stayInTouch(workspace), [workspace]);
-  useEffect(() => workspace.device.alerts.onOpen(openOrder), [workspace]);
   useEffect(() => {
+    if (!landed) return;
     const { heldLink } = useSession.getState();
     useSession.setState({ heldLink: null });
     if (heldLink) router.push(heldLink);
@@ -26,7 +31,8 @@ export function ScreenStack(): ReactElement {
       (record) => record && openCapture(record.order.id, record.type),
       console.warn,
     );
-  }, [workspace]);
+    return workspace.device.alerts.onOpen(openOrder);
+  }, [workspace, landed]);
 
   return (
     <Stack
