@@ -18,14 +18,14 @@ export interface DriverLoad extends Person {
   clash: boolean;
 }
 
-/** The least busy driver of a role, taking one who is free at that hour over one who is not. */
+/** The least busy driver of a role. In a tie, one who is free at that hour. */
 export function suggestDriver(
   drivers: readonly DriverLoad[],
   role: DriverRole,
 ): DriverLoad | undefined {
   return drivers
     .filter((driver) => driver.role === role)
-    .sort((a, b) => Number(a.clash) - Number(b.clash) || a.activeJobs - b.activeJobs)[0];
+    .sort((a, b) => a.activeJobs - b.activeJobs || Number(a.clash) - Number(b.clash))[0];
 }
 
 /** A role left out of `drivers` stays as it is, and null empties it. */

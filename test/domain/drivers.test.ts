@@ -30,9 +30,9 @@ describe('the suggested driver', () => {
     ).toBe('b');
   });
 
-  test('is free at that hour, if anyone is', () => {
-    expect(among(load('a', 1, { clash: true }), load('b', 4))).toBe('b');
-    expect(among(load('a', 2, { clash: true }), load('b', 1, { clash: true }))).toBe('b');
+  test('is, among the least busy, one who is free at that hour', () => {
+    expect(among(load('a', 1, { clash: true }), load('b', 1))).toBe('b');
+    expect(among(load('a', 2), load('b', 1, { clash: true }))).toBe('b');
   });
 
   test('is nobody when the role has no drivers', () => {
