@@ -67,8 +67,9 @@ export function usePages<Item>(
 ): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => fetchPage(pageParam),
-    initialPageParam: undefined as string | undefined,
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    // The cache is persisted as JSON, which would restore an undefined pageParam as null.
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     meta: { fleeting },
     gcTime: fleeting ? 0 : KEPT_FOR,

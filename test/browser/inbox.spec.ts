@@ -1,8 +1,8 @@
+import { place, times } from '../support/steps';
 import { inHours, yardOrder } from '../support/yard';
 import { expect, test } from './fixture';
 import { button, card, choose, field, press, sees, shown, tab } from './steps';
 
-const place = (yard, terms?) => yard.customer.ok('POST', '/orders', yardOrder(terms));
 const listed = (page, ...orders) =>
   expect(page.getByRole('article')).toHaveText(
     orders.map(({ reference }) => new RegExp(reference)),
@@ -12,9 +12,15 @@ test('orders are grouped by day, and can be searched, filtered and sorted', asyn
   yard,
   visit,
 }) => {
-  const later = await place(yard, { plannedTime: inHours(72), containerNo: 'CSQU3054383' });
-  const tomorrow = await place(yard, { plannedTime: inHours(24), containerType: '40HQ' });
-  const overdue = await place(yard, { plannedTime: inHours(-0.5) });
+  const later = await place(
+    yard.customer,
+    yardOrder({ plannedTime: inHours(72), containerNo: 'CSQU3054383' }),
+  );
+  const tomorrow = await place(
+    yard.customer,
+    yardOrder({ plannedTime: inHours(24), containerType: '40HQ' }),
+  );
+  const overdue = await place(yard.customer, yardOrder({ plannedTime: inHours(-0.5) }));
   const page = await visit(yard.manager);
   await expect(page.getByRole('heading')).toHaveText(['Inbox', 'Overdue', 'Tomorrow', 'Later']);
   await listed(page, overdue, tomorrow, later);
@@ -33,14 +39,14 @@ test('orders are grouped by day, and can be searched, filtered and sorted', asyn
 });
 
 test('an arriving order moves no button until the manager asks for it', async ({ yard, visit }) => {
-  const waiting = await place(yard, { plannedTime: inHours(50) });
+  const waiting = await place(yard.customer, yardOrder({ plannedTime: inHours(50) }));
   const page = await visit(yard.manager);
   const accept = button(card(page, waiting), 'Accept');
   await sees(page, 'Live');
   await sees(page, 'Select');
   const before = await accept.boundingBox();
 
-  const urgent = await place(yard, { plannedTime: inHours(1) });
+  const urgent = await place(yard.customer, yardOrder({ plannedTime: inHours(1) }));
   await listed(page, waiting, urgent);
   expect((await accept.boundingBox()).y).toBe(before.y);
 
@@ -48,29 +54,40 @@ test('an arriving order moves no button until the manager asks for it', async ({
   await listed(page, urgent, waiting);
 });
 
-test('scrolling brings the next page, and selecting all reaches beyond the first', async ({
-  yard,
-  visit,
-}) => {
-  await Promise.all(Array.from({ length: 59 }, () => place(yard)));
-  const last = await place(yard, { plannedTime: inHours(99) });
+test('select all includes orders on pages that are not loaded yet', async ({ yard, visit }) => {
+  await times(60, () => place(yard.customer));
   const page = await visit(yard.manager);
   await press(page, 'Select');
   await press(page, 'Select all without flags');
   await sees(page, '60 selected');
+});
 
-  await page.goto('/inbox');
-  await page.mouse.move(200, 500);
+test('scrolling to the end loads the next page', async ({ yard, visit }) => {
+  await times(50, () => place(yard.customer));
+  const lastOrder = await place(yard.customer, yardOrder({ plannedTime: inHours(99) }));
+  const page = await visit(yard.manager);
+  await page.getByRole('article').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    expect(await card(page, lastOrder).count()).toBe(1);
+  }).toPass({ intervals: [200] });
+});
+
+test('a list restored from the persisted cache is refetched', async ({ yard, visit }) => {
+  const cachedOrder = await place(yard.customer);
+  const page = await visit(yard.manager);
+  await listed(page, cachedOrder);
   await expect
-    .poll(() => page.mouse.wheel(0, 3000).then(() => card(page, last).count()), {
-      intervals: [200],
-      timeout: 30_000,
-    })
-    .toBe(1);
+    .poll(async () => JSON.stringify(await page.context().storageState({ indexedDB: true })))
+    .toContain(cachedOrder.reference);
+
+  await page.reload();
+  const newOrder = await place(yard.customer);
+  await listed(page, cachedOrder, newOrder);
 });
 
 test('the Inbox catches up after its socket has silently died', async ({ yard, visit }) => {
-  const withdrawn = await place(yard);
+  const withdrawn = await place(yard.customer);
   let dead = false;
   const page = await visit(yard.manager, '/', {
     before: async (page) => {
@@ -86,7 +103,7 @@ test('the Inbox catches up after its socket has silently died', async ({ yard, v
 
   dead = true;
   await yard.customer.ok('POST', `/orders/${withdrawn.id}/cancel`, {});
-  const missed = await place(yard);
+  const missed = await place(yard.customer);
   await page.clock.fastForward(30_000);
   await sees(page, 'Offline');
 
@@ -108,7 +125,7 @@ test('the Inbox catches up after its socket has silently died', async ({ yard, v
 });
 
 test('when the server fails, the cached list stays, with a retry', async ({ yard, visit }) => {
-  const first = await place(yard);
+  const first = await place(yard.customer);
   const page = await visit(yard.manager);
   await sees(page, 'Live');
   await listed(page, first);
@@ -116,7 +133,7 @@ test('when the server fails, the cached list stays, with a retry', async ({ yard
     route.fulfill({ status: 502, body: '<h1>Bad gateway</h1>' }),
   );
 
-  const second = await place(yard);
+  const second = await place(yard.customer);
   await sees(page, 'Could not refresh. This may be out of date.');
   await listed(page, first);
   await tab(page, 'Needs driver').click();
@@ -130,7 +147,10 @@ test('when the server fails, the cached list stays, with a retry', async ({ yard
 });
 
 test('a planned time shows yard time beside it in another zone', async ({ yard, visit }) => {
-  const order = await place(yard, { plannedTime: `${inHours(72).slice(0, 10)}T09:00:00Z` });
+  const order = await place(
+    yard.customer,
+    yardOrder({ plannedTime: `${inHours(72).slice(0, 10)}T09:00:00Z` }),
+  );
   const page = await visit(yard.manager, '/', { timezoneId: 'Asia/Shanghai' });
   await expect(card(page, order)).toContainText('17:00 (09:00 yard time)');
 });
