@@ -12,7 +12,13 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: chromiumPath() },
+    launchOptions: {
+      executablePath: chromiumPath(),
+      // Chromium otherwise renders its own toolbar for each context, which costs a second of CPU.
+      args: [
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI,InitialWebUI,WebUIReloadButton',
+      ],
+    },
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     timezoneId: 'UTC',

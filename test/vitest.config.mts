@@ -12,6 +12,7 @@ export default defineConfig({
     globalSetup: 'test/support/template.ts',
     // Each worker holds up to 35 PostgreSQL connections, of the 100 that a server allows by default.
     maxWorkers: 2,
+    silent: 'passed-only',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -53,8 +53,8 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  // Arabic text keeps its own direction, and still lines up with the rest of the screen.
-  text: { flexShrink: 1, textAlign: 'left' },
+  // textAlign keeps right-to-left text on the left margin. minWidth lets a long word wrap in a row.
+  text: { flexShrink: 1, minWidth: 0, textAlign: 'left' },
   centred: { textAlign: 'center' },
   fill: { flex: 1 },
   figures: { fontVariant: ['tabular-nums'] },

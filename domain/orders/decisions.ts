@@ -135,13 +135,18 @@ export function declineOrder(order: Order, act: Act, form: DeclineForm): Change 
     ? fieldValue('suggestedTime', readPlannedTime(form.suggestedTime, act.now))
     : null;
   const deed = `declined the order: “${reason}”`;
-  const better = suggestedTime
-    ? ` A better time: ${formatYardTime(suggestedTime, act.yard.timeZone)}`
+  const suggestionText = suggestedTime
+    ? `. A better time: ${formatYardTime(suggestedTime, act.yard.timeZone)}`
     : '';
   return {
     order: end(order, act, { declined: true, reason, suggestedTime }, deed),
     notices: [
-      tell(order.customerId, order, 'Order declined', `${act.actor.displayName} ${deed}${better}`),
+      tell(
+        order.customerId,
+        order,
+        'Order declined',
+        `${act.actor.displayName} ${deed}${suggestionText}`,
+      ),
     ],
   };
 }

@@ -1,3 +1,4 @@
+import { place, view } from '../support/steps';
 import { inHours, yardOrder } from '../support/yard';
 import { DESK, expect, test } from './fixture';
 import {
@@ -11,18 +12,14 @@ import {
   regainSignal,
   sees,
   sheet,
-  tab,
   toast,
 } from './steps';
-
-const place = (yard, terms?) => yard.customer.ok('POST', '/orders', yardOrder(terms));
-const reread = (yard, order) => yard.admin.ok('GET', `/orders/${order.id}`);
 
 test('accepting takes one tap, and a double tap does not take the next order too', async ({
   yard,
   visit,
 }) => {
-  const [first, second] = [await place(yard), await place(yard)];
+  const [first, second] = [await place(yard.customer), await place(yard.customer)];
   const page = await visit(yard.manager, '/', { before: (page) => page.clock.install() });
   const accept = button(card(page, first), 'Accept');
   await expect(accept).toBeEnabled();
@@ -37,14 +34,14 @@ test('accepting takes one tap, and a double tap does not take the next order too
   await page.clock.resume();
 
   await expect(button(card(page, second), 'Accept')).toBeEnabled();
-  expect((await reread(yard, first)).status).toBe('accepted');
-  expect((await reread(yard, second)).status).toBe('submitted');
+  expect((await view(yard.admin, first)).status).toBe('accepted');
+  expect((await view(yard.admin, second)).status).toBe('submitted');
 });
 
 test('accepting with the suggested drivers takes two taps', async ({ yard, visit }) => {
   await yard.assignedOrder();
   const idle = await yard.addPerson('stacker_driver', 'Zed Idle');
-  const order = await place(yard, { opType: 'pickup_distribute' });
+  const order = await place(yard.customer, yardOrder({ opType: 'pickup_distribute' }));
   const page = await visit(yard.manager);
 
   await press(page, 'Accept with a driver');
@@ -54,15 +51,15 @@ test('accepting with the suggested drivers takes two taps', async ({ yard, visit
   await press(page, 'Accept and assign');
 
   await sees(page, 'No new orders');
-  expect(await reread(yard, order)).toMatchObject({
+  expect(await view(yard.admin, order)).toMatchObject({
     status: 'assigned',
     drivers: { stacker_driver: { id: idle.id }, truck_driver: { id: yard.trucker.id } },
   });
 });
 
 test('accepting 20 unflagged orders takes three taps', async ({ yard, visit }) => {
-  await Promise.all(Array.from({ length: 20 }, () => place(yard)));
-  const flagged = await place(yard, { containerNo: 'ABCD1234567' });
+  await Promise.all(Array.from({ length: 20 }, () => place(yard.customer)));
+  const flagged = await place(yard.customer, yardOrder({ containerNo: 'ABCD1234567' }));
   const page = await visit(yard.manager);
 
   await press(page, 'Select');
@@ -74,7 +71,7 @@ test('accepting 20 unflagged orders takes three taps', async ({ yard, visit }) =
 });
 
 test('a batch says which order was not accepted, and why', async ({ yard, visit }) => {
-  const [withdrawn] = [await place(yard), await place(yard)];
+  const [withdrawn] = [await place(yard.customer), await place(yard.customer)];
   const page = await visit(yard.manager);
   await press(page, 'Select');
   await press(page, 'Select all without flags');
@@ -93,11 +90,14 @@ test('Accept on a flagged order opens the review, whose flag leads to the other 
   const earlier = await yard.assignedOrder(
     yardOrder({ containerNo: 'ABCD1234567', plannedTime: inHours(-0.5) }),
   );
-  const order = await place(yard, {
-    containerNo: 'ABCD1234567',
-    plannedTime: earlier.plannedTime,
-    notes: 'Call first',
-  });
+  const order = await place(
+    yard.customer,
+    yardOrder({
+      containerNo: 'ABCD1234567',
+      plannedTime: earlier.plannedTime,
+      notes: 'Call first',
+    }),
+  );
   const page = await visit(yard.manager);
   await expect(card(page, order)).toContainText(
     /Wrong check digit.*Also on open order GT-10001.*Planned time has passed/,
@@ -113,7 +113,7 @@ test('Accept on a flagged order opens the review, whose flag leads to the other 
   ]) {
     await sees(page, text);
   }
-  expect((await reread(yard, order)).status).toBe('submitted');
+  expect((await view(yard.admin, order)).status).toBe('submitted');
 
   await press(page, /^Open: Also on open order/);
   await expect(page).toHaveURL(pathOf(earlier));
@@ -126,7 +126,7 @@ test('a declined customer sees the reason and the better time, and orders again'
   yard,
   visit,
 }) => {
-  const order = await place(yard, { storageDays: 7, notes: 'Ground tier' });
+  const order = await place(yard.customer, yardOrder({ storageDays: 7, notes: 'Ground tier' }));
   const customer = await visit(yard.customer, pathOf(order));
   const manager = await visit(yard.manager, pathOf(order));
   await press(manager, 'Decline');
@@ -143,7 +143,7 @@ test('a declined customer sees the reason and the better time, and orders again'
   await press(customer, 'Submit order');
   await sees(customer, 'Submitted');
 
-  const { cancellation } = await reread(yard, order);
+  const { cancellation } = await view(yard.admin, order);
   expect((await yard.manager.ok('GET', '/inbox')).items).toMatchObject([
     {
       containerNo: order.containerNo,
@@ -156,7 +156,7 @@ test('a declined customer sees the reason and the better time, and orders again'
 
 test('the manager who comes second is told who won', async ({ yard, visit }) => {
   const colleague = await yard.addPerson('container_manager', 'Cal Colleague');
-  const order = await place(yard);
+  const order = await place(yard.customer);
   const page = await visit(yard.manager, pathOf(order));
   await press(page, 'Decline');
   await field(page, 'Reason').fill('Full');
@@ -164,14 +164,14 @@ test('the manager who comes second is told who won', async ({ yard, visit }) => 
 
   await press(page, 'Decline order');
   await sees(sheet(page), 'Cal Colleague already accepted this order');
-  expect((await reread(yard, order)).status).toBe('accepted');
+  expect((await view(yard.admin, order)).status).toBe('accepted');
 });
 
 test('offline, Accept says that it needs a connection and queues nothing', async ({
   yard,
   visit,
 }) => {
-  const order = await place(yard);
+  const order = await place(yard.customer);
   const page = await visit(yard.manager);
   await expect(card(page, order)).toBeVisible();
   await loseSignal(page);
@@ -181,7 +181,7 @@ test('offline, Accept says that it needs a connection and queues nothing', async
   await expect(toast(page)).toContainText('needs a connection');
   await regainSignal(page);
   await sees(page, 'Live');
-  expect((await reread(yard, order)).status).toBe('submitted');
+  expect((await view(yard.admin, order)).status).toBe('submitted');
 });
 
 test('a driver can be replaced and then removed, and loses the job at once', async ({
@@ -210,7 +210,8 @@ test('at a desk the keyboard clears the Inbox, with the next order opening each 
   visit,
 }) => {
   const orders = [];
-  for (const hours of [2, 3, 4, 5]) orders.push(await place(yard, { plannedTime: inHours(hours) }));
+  for (const hours of [2, 3, 4, 5])
+    orders.push(await place(yard.customer, yardOrder({ plannedTime: inHours(hours) })));
   const page = await visit(yard.manager, '/', DESK);
   const reviewing = ({ reference }) =>
     sees(page.getByRole('region', { name: 'Review' }), `${reference} · 20GP`);
@@ -228,7 +229,7 @@ test('at a desk the keyboard clears the Inbox, with the next order opening each 
   await button(page, 'Decline order').press('Enter');
   await reviewing(orders[0]);
 
-  const decided = await Promise.all(orders.map((order) => reread(yard, order)));
+  const decided = await Promise.all(orders.map((order) => view(yard.admin, order)));
   expect(decided.map(({ status }) => status)).toEqual([
     'submitted',
     'accepted',

@@ -1,4 +1,4 @@
-import { recordBy, yardOrder } from '../support/yard';
+import { gatedIn } from '../support/gate-in';
 import { expect, test } from './fixture';
 import {
   addPhotos,
@@ -16,19 +16,9 @@ import {
   timeline,
 } from './steps';
 
-async function gatedIn(yard, overrides = {}, form = yardOrder()) {
-  const order = await yard.assignedOrder(form);
-  await yard.stacker.ok(
-    'POST',
-    `/orders/${order.id}/milestones`,
-    await recordBy(yard.stacker, 'gate_in', overrides),
-  );
-  return order;
-}
-
 test('the viewer swipes between labelled photos and zooms', async ({ yard, visit }) => {
   const photoUrls = [await yard.stacker.upload(), await yard.stacker.upload()];
-  const order = await gatedIn(yard, {
+  const { order } = await gatedIn(yard, {
     photoUrls,
     photoDetails: [{ label: 'doors' }, { label: 'left', source: 'camera' }],
   });
@@ -51,25 +41,20 @@ test('the viewer swipes between labelled photos and zooms', async ({ yard, visit
 });
 
 test('Print receipt prints the receipt, not the screen', async ({ yard, visit }) => {
-  const order = await gatedIn(yard, { sealNo: 'NQ42', description: '<b>as typed</b>' });
-  const before = (page) =>
-    page.addInitScript(() => {
-      const append = document.documentElement?.append ?? Element.prototype.append;
-      Element.prototype.append = function (...nodes) {
-        nodes[0].addEventListener?.(
-          'load',
-          () =>
-            (nodes[0].contentWindow.print = () =>
-              (window.printed = nodes[0].contentDocument.body.textContent)),
-          true,
-        );
-        append.apply(this, nodes);
+  const { order } = await gatedIn(yard, { sealNo: 'NQ42', description: '<b>as typed</b>' });
+  const page = await visit(yard.customer, pathOf(order));
+  await page.evaluate(() => {
+    const stubPrint = ({ target: frame }) => {
+      if (!frame.contentWindow) return;
+      frame.contentWindow.print = () => {
+        window.printedText = frame.contentDocument.body.textContent;
       };
-    });
-  const page = await visit(yard.customer, pathOf(order), { before });
+    };
+    document.addEventListener('load', stubPrint, { capture: true });
+  });
   await press(page, 'Print receipt');
   await expect
-    .poll(() => page.evaluate(() => window.printed ?? ''))
+    .poll(() => page.evaluate(() => window.printedText ?? ''))
     .toMatch(/Test Yard.*GT-10001.*Sam Stacker.*NQ42.*<b>as typed<\/b>/s);
 });
 
@@ -77,7 +62,7 @@ test('a correction keeps the original in view, and one to Damaged opens the draf
   yard,
   visit,
 }) => {
-  const order = await gatedIn(yard, { yardSlot: 'A1' });
+  const { order } = await gatedIn(yard, { yardSlot: 'A1' });
   const page = await visit(yard.manager, pathOf(order));
   await press(page, 'Correct the gate-in');
   await choose(page, 'Damaged');
@@ -98,7 +83,7 @@ test('a gate-in on the wrong order is set aside, and can be recorded again', asy
   yard,
   visit,
 }) => {
-  const page = await visit(yard.manager, pathOf(await gatedIn(yard)));
+  const page = await visit(yard.manager, pathOf((await gatedIn(yard)).order));
   await press(page, 'Set aside the gate-in');
   await field(page, 'Reason').fill('Wrong order');
   await press(sheet(page), 'Set aside');
@@ -110,7 +95,7 @@ test('a draft is sent on with a cost, which blocks the release until it is rejec
   yard,
   visit,
 }) => {
-  const order = await gatedIn(yard, { condition: 'damaged', description: 'Torn roof' });
+  const { order } = await gatedIn(yard, { condition: 'damaged', description: 'Torn roof' });
   const manager = await visit(yard.manager, pathOf(order));
   await press(manager, 'Send on');
   await field(manager, 'Estimated repair cost').fill('1,200');
@@ -134,14 +119,17 @@ test('a draft is sent on with a cost, which blocks the release until it is rejec
 });
 
 test('a draft can be discarded', async ({ yard, visit }) => {
-  const page = await visit(yard.manager, pathOf(await gatedIn(yard, { condition: 'damaged' })));
+  const page = await visit(
+    yard.manager,
+    pathOf((await gatedIn(yard, { condition: 'damaged' })).order),
+  );
   await press(page, 'Discard');
   await press(page, 'Discard draft');
   await sees(page, 'None raised');
 });
 
 test('a customer raises a fault with a photo, and is offered no cost', async ({ yard, visit }) => {
-  const page = await visit(yard.customer, pathOf(await gatedIn(yard)));
+  const page = await visit(yard.customer, pathOf((await gatedIn(yard)).order));
   await press(page, 'Raise a fault');
   await field(page, 'Description').fill('The floor is wet');
   await expect(field(page, 'Estimated repair cost')).toHaveCount(0);
@@ -154,7 +142,7 @@ test('a customer raises a fault with a photo, and is offered no cost', async ({ 
 });
 
 test('a blocked gate-out says which fault and why, offline too', async ({ yard, visit }) => {
-  const order = await gatedIn(yard, {}, yardOrder({ opType: 'storage_deliver' }));
+  const { order } = await gatedIn(yard, { opType: 'storage_deliver' });
   await yard.manager.ok('POST', `/orders/${order.id}/faults`, {
     description: 'Bent rod',
     estCost: '0',
