@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { JPEG_QUALITY, keptSize } from '../common';
 import type { Camera, PickedPhoto } from '../device';
 
@@ -36,8 +37,15 @@ function photosOf(result: ImagePicker.ImagePickerResult): PickedPhoto[] {
   return (result.assets ?? []).map((asset) => () => shrink(asset.uri));
 }
 
+async function requestCameraPermission(): Promise<boolean> {
+  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return false;
+  // Below API level 29, launchCameraAsync also requires WRITE_EXTERNAL_STORAGE.
+  if (Platform.OS !== 'android' || Platform.Version >= 29) return true;
+  return (await ImagePicker.requestMediaLibraryPermissionsAsync(true)).granted;
+}
+
 export const camera: Camera = {
-  isAllowed: async () => (await ImagePicker.requestCameraPermissionsAsync()).granted,
+  isAllowed: requestCameraPermission,
   pick: async (source, most) =>
     photosOf(
       source === 'camera'

@@ -2,6 +2,7 @@
 import { addNetworkStateListener } from 'expo-network';
 import { printAsync } from 'expo-print';
 import * as picker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
 import { common } from '@/lib/device/common';
@@ -16,9 +17,12 @@ vi.mock('expo-haptics', () => ({}));
 vi.mock('expo-image-picker', () => ({
   launchCameraAsync: vi.fn(),
   getPendingResultAsync: vi.fn(),
+  requestCameraPermissionsAsync: async () => ({ granted: true }),
+  requestMediaLibraryPermissionsAsync: async () => ({ granted: false }),
 }));
 vi.mock('expo-network', () => ({ addNetworkStateListener: vi.fn() }));
 vi.mock('expo-print', () => ({ printAsync: vi.fn() }));
+vi.mock('react-native', () => ({ Platform: {} }));
 vi.mock('expo-sharing', () => ({}));
 vi.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -59,6 +63,18 @@ test.each([
     const [shrink] = await camera.pick('camera', 1);
     expect(await describePhoto(await shrink())).toEqual({ width, height, redAtTopLeft: true });
     expect([...disk.keys()], 'copies left in the cache').toEqual([]);
+  },
+);
+
+test.each([
+  ['android', 28, false],
+  ['android', 29, true],
+  ['ios', '18.2', true],
+])(
+  'with storage permission denied on %s %s, isAllowed returns %s',
+  async (OS, Version, expected) => {
+    Object.assign(Platform, { OS, Version });
+    expect(await camera.isAllowed()).toBe(expected);
   },
 );
 
