@@ -1,15 +1,33 @@
 import { existsSync } from 'node:fs';
 import { delimiter, resolve } from 'node:path';
+import type { LaunchOptions } from '@playwright/test';
 
-const USUAL_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const DEFAULT_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
-/** The browser for tests and benchmarks: the path or command in CHROMIUM, or else one on PATH. */
-export function chromiumPath(): string {
-  const names = process.env.CHROMIUM ? [process.env.CHROMIUM] : USUAL_NAMES;
-  const folders = (process.env.PATH ?? '').split(delimiter);
-  const found = names
-    .flatMap((name) => folders.map((folder) => resolve(folder, name)))
+/** With these on, Chromium renders its toolbar for each context, which costs a second of CPU. */
+const TOOLBAR_FEATURES = [
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+];
+
+/** Resolves the path or command in CHROMIUM, or else one of DEFAULT_COMMANDS, against PATH. */
+function findChromium(): string {
+  const commands = process.env.CHROMIUM ? [process.env.CHROMIUM] : DEFAULT_COMMANDS;
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const executablePath = commands
+    .flatMap((command) => directories.map((directory) => resolve(directory, command)))
     .find((path) => existsSync(path));
-  if (!found) throw new Error(`Cannot find ${names[0]}: set CHROMIUM to the browser's path`);
-  return found;
+  if (!executablePath)
+    throw new Error(`Cannot find ${commands[0]}: set CHROMIUM to the browser's path`);
+  return executablePath;
+}
+
+export function getLaunchOptions(): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: [`--disable-features=${TOOLBAR_FEATURES.join(',')}`],
+  };
 }

@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumPath } from '../dev/chromium';
+import { getLaunchOptions } from '../dev/chromium';
 
 export default defineConfig({
   testDir: 'browser',
@@ -12,13 +12,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: {
-      executablePath: chromiumPath(),
-      // Chromium otherwise renders its own toolbar for each context, which costs a second of CPU.
-      args: [
-        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI,InitialWebUI,WebUIReloadButton',
-      ],
-    },
+    launchOptions: getLaunchOptions(),
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     timezoneId: 'UTC',
