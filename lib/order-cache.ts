@@ -16,26 +16,36 @@ export async function refetch(queryClient: QueryClient, queryKey: string[]): Pro
   await queryClient.invalidateQueries({ queryKey });
 }
 
+/** Caches `order`, unless the cached copy has a later `updatedAt`. */
 export function rememberOrder(queryClient: QueryClient, order: Order): void {
-  queryClient.setQueryData<Order>(orderKey(order.id), (known) =>
-    known && known.updatedAt > order.updatedAt ? known : order,
+  // Returning undefined skips the update, so an invalidated query stays invalidated.
+  queryClient.setQueryData<Order>(orderKey(order.id), (cached) =>
+    cached && cached.updatedAt > order.updatedAt ? undefined : order,
   );
 }
 
-/** Puts a record that the server has confirmed on the cached order, in case the signal goes again. */
-export function rememberRecord(queryClient: QueryClient, record: Milestone): void {
-  function withRecord(order: Order): Order {
-    const known =
-      order.id !== record.orderId || order.milestones.some(({ id }) => id === record.id);
-    return known ? order : settle({ ...order, milestones: [...order.milestones, record] });
-  }
-  queryClient.setQueryData<Order>(orderKey(record.orderId), (order) => order && withRecord(order));
+function appendMilestone(order: Order, milestone: Milestone): Order {
+  if (order.id !== milestone.orderId) return order;
+  if (order.milestones.some(({ id }) => id === milestone.id)) return order;
+  const updatedAt = milestone.receivedAt > order.updatedAt ? milestone.receivedAt : order.updatedAt;
+  return settle({ ...order, updatedAt, milestones: [...order.milestones, milestone] });
+}
+
+/** Adds a server-confirmed milestone to the cached order and job list, since the refetch may fail. */
+export function cacheMilestone(queryClient: QueryClient, milestone: Milestone): void {
+  queryClient.setQueryData<Order>(
+    orderKey(milestone.orderId),
+    (order) => order && appendMilestone(order, milestone),
+  );
   queryClient.setQueryData<InfiniteData<Page<Order>>>(
     JOBS_KEY,
     (jobs) =>
       jobs && {
         ...jobs,
-        pages: jobs.pages.map((page) => ({ ...page, items: page.items.map(withRecord) })),
+        pages: jobs.pages.map((page) => ({
+          ...page,
+          items: page.items.map((order) => appendMilestone(order, milestone)),
+        })),
       },
   );
   void refetch(queryClient, [ORDERS]);

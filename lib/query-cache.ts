@@ -1,11 +1,17 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
+  dehydrate,
+  type DehydrateOptions,
+  hydrate,
   type InfiniteData,
   QueryClient,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import { DAY, MINUTE, type Page } from '@/domain';
 import { useSession } from '@/store/session';
 import { isPassing, NoAnswer } from './api';
@@ -13,7 +19,7 @@ import type { LocalStore } from './device/device';
 
 const KEPT_FOR = 14 * DAY;
 
-export type CacheKeeping = Omit<PersistQueryClientOptions, 'queryClient'>;
+export type PersistOptions = Omit<PersistQueryClientOptions, 'queryClient'>;
 export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
 
 export function createQueryClient(): QueryClient {
@@ -32,31 +38,61 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** Keeps one person's reads on the device, so that the app opens on them with no signal. */
-export function keepCacheFor(store: LocalStore, userId: string): CacheKeeping {
-  const write = (text?: string): Promise<void> => {
+const DEHYDRATE_OPTIONS: DehydrateOptions = {
+  // The default excludes a query whose last refetch failed, which would empty the cache offline.
+  shouldDehydrateQuery: ({ state, meta }) =>
+    state.data !== undefined &&
+    isPassing(state.error) &&
+    !meta?.fleeting &&
+    state.dataUpdatedAt > Date.now() - KEPT_FOR,
+};
+
+/** Clears each query's error: it belongs to the previous run, and JSON stores an Error as `{}`. */
+function deserializeCache(json: string): PersistedClient {
+  const cache = JSON.parse(json) as PersistedClient;
+  for (const query of cache.clientState.queries) {
+    query.state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
+  }
+  return cache;
+}
+
+/** Persists the queries of `userId` in `store`, so that the app can start offline. */
+export function createPersistOptions(store: LocalStore, userId: string): PersistOptions {
+  const writeCache = (json?: string): Promise<void> => {
     // A throttled write can come after sign-out has cleared the cache.
     const signedIn = useSession.getState().session?.viewer.id === userId;
-    return store.update('cache', userId, () => (signedIn ? text : undefined));
+    return store.update('cache', userId, () => (signedIn ? json : undefined));
   };
   return {
     maxAge: KEPT_FOR,
     persister: createAsyncStoragePersister({
       storage: {
         getItem: () => store.read('cache', userId),
-        setItem: (_, text) => write(text),
-        removeItem: () => write(),
+        setItem: (_, json) => writeCache(json),
+        removeItem: () => writeCache(),
       },
+      deserialize: deserializeCache,
     }),
-    dehydrateOptions: {
-      // By default a read is dropped once refreshing it has failed, which is just when it is needed.
-      shouldDehydrateQuery: ({ state, meta }) =>
-        state.data !== undefined &&
-        isPassing(state.error) &&
-        !meta?.fleeting &&
-        state.dataUpdatedAt > Date.now() - KEPT_FOR,
-    },
+    dehydrateOptions: DEHYDRATE_OPTIONS,
   };
+}
+
+/** Applies `update` to the persisted cache of `userId`, if there is one, in one atomic write. */
+export function updatePersistedCache(
+  store: LocalStore,
+  userId: string,
+  update: (queryClient: QueryClient) => void,
+): Promise<void> {
+  return store.update('cache', userId, (json) => {
+    if (json === undefined) return undefined;
+    const cache = deserializeCache(json);
+    const queryClient = createQueryClient();
+    hydrate(queryClient, cache.clientState);
+    update(queryClient);
+    const clientState = dehydrate(queryClient, DEHYDRATE_OPTIONS);
+    queryClient.clear();
+    return JSON.stringify({ ...cache, clientState });
+  });
 }
 
 /** A list that the server pages. A fleeting one, such as a search, is not kept on the device. */

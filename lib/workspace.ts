@@ -2,11 +2,11 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import type { Session } from '@/store/session';
 import { type ApiClient, createApi } from './api';
-import { rememberRecord } from './order-cache';
+import { cacheMilestone } from './order-cache';
 import { apiCourier } from './outbox/courier';
 import { Logbook } from './outbox/logbook';
 import { Sender } from './outbox/sender';
-import { type CacheKeeping, createQueryClient, keepCacheFor } from './query-cache';
+import { createPersistOptions, createQueryClient, type PersistOptions } from './query-cache';
 import type { Services } from './services';
 import { endSession } from './session';
 
@@ -14,7 +14,7 @@ import { endSession } from './session';
 export interface Workspace extends Session, Services {
   api: ApiClient;
   queryClient: QueryClient;
-  cacheKeeping: CacheKeeping;
+  cacheKeeping: PersistOptions;
   logbook: Logbook;
   sender: Sender;
   /** Returns to Sign in and forgets the cached reads. Unsent records stay on the device. */
@@ -24,7 +24,7 @@ export interface Workspace extends Session, Services {
 export function openWorkspace(services: Services, session: Session): Workspace {
   const { store } = services.device;
   const queryClient = createQueryClient();
-  const cacheKeeping = keepCacheFor(store, session.viewer.id);
+  const cacheKeeping = createPersistOptions(store, session.viewer.id);
 
   async function leave(): Promise<void> {
     await endSession(services.device, session);
@@ -35,7 +35,7 @@ export function openWorkspace(services: Services, session: Session): Workspace {
   const logbook = new Logbook(store, session.viewer.id);
   const sender = new Sender(
     logbook,
-    apiCourier(api, (record) => rememberRecord(queryClient, record)),
+    apiCourier(api, (record) => cacheMilestone(queryClient, record)),
   );
   return { ...services, ...session, api, queryClient, cacheKeeping, logbook, sender, leave };
 }

@@ -4,6 +4,7 @@ import {
   type Progress,
   recordOf,
   rolesWithWork,
+  sequenceOf,
   standingRecords,
 } from '../milestones/sequence';
 import type { Crew, Order, OrderStatus } from './order';
@@ -26,9 +27,15 @@ function statusOf(order: Order, drivers: Crew, progress: Progress): OrderStatus 
   return order.kind === 'yard' ? 'accepted' : 'confirmed';
 }
 
+/** Uses the last record's index, since a cached order can lack another driver's earlier record. */
+function countStepsDone(order: Order): number {
+  const lastRecord = standingRecords(order).at(-1);
+  return lastRecord ? sequenceOf(order).indexOf(lastRecord.type) + 1 : 0;
+}
+
 /** Works out every field that follows from an order's drivers, records and faults. */
 export function settle(order: Order): Order {
-  const progress = { opType: order.opType, stepsDone: standingRecords(order).length };
+  const progress = { opType: order.opType, stepsDone: countStepsDone(order) };
   const drivers = fitCrew(order.drivers, progress);
   const next = nextMilestone(progress);
   const faults = order.cancellation ? [] : order.faults;

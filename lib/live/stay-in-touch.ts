@@ -3,7 +3,8 @@ import type { LiveEvent, OrderNotification } from '@/domain';
 import { useConnection } from '@/store/connection';
 import type { Unsubscribe } from '../device/device';
 import { NOTIFICATIONS } from '../notifications';
-import { ORDERS } from '../order-cache';
+import { cacheMilestone, ORDERS } from '../order-cache';
+import { addBackgroundSendListener } from '../outbox/background';
 import { PRICES } from '../prices';
 import type { Workspace } from '../workspace';
 import { announcer } from './announcer';
@@ -57,6 +58,9 @@ export function stayInTouch(workspace: Workspace): Unsubscribe {
     if (!connected) onDown();
     wake();
   });
+  const removeBackgroundListener = addBackgroundSendListener((milestone) =>
+    cacheMilestone(queryClient, milestone),
+  );
   const stopPush = pushGateway?.onMessage(receive);
   pushGateway?.register(viewer.id).catch(console.warn);
   sender.resume();
@@ -68,6 +72,7 @@ export function stayInTouch(workspace: Workspace): Unsubscribe {
     clearInterval(timer);
     foreground.remove();
     stopNetwork();
+    removeBackgroundListener();
     stopPush?.();
   };
 }

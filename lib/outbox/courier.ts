@@ -9,7 +9,10 @@ export interface Courier {
   isReachable: () => Promise<boolean>;
 }
 
-export function apiCourier(api: ApiClient, onRecorded?: (record: Milestone) => void): Courier {
+export function apiCourier(
+  api: ApiClient,
+  onRecorded?: (record: Milestone) => Promise<void> | void,
+): Courier {
   const order = api.orders[':id'];
   return {
     upload: (photo) => uploadPhoto(api, photo),
