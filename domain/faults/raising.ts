@@ -51,6 +51,12 @@ export function askAboutRepair(order: Order, act: Act, fault: Fault, cost: Amoun
   return tell(order.customerId, order, 'Repair needs your decision', question);
 }
 
+/** The activity text for a new fault. It preserves the initial `estCost`, which can change later. */
+function describeNewFault(fault: Fault, currency: string): string {
+  const costText = fault.estCost === null ? '' : ` at ${formatAmount(fault.estCost, currency)}`;
+  return `raised the fault ${faultName(fault)}${costText}`;
+}
+
 export function raiseFault(
   order: Order,
   act: Act,
@@ -66,29 +72,27 @@ export function raiseFault(
   const fault = newFault(form.id, order, act, formValue(readFaultForm(form)));
   ownPhotos(fault, uploads);
 
+  const activityText = describeNewFault(fault, act.yard.currency);
+  const firstActivity = order.activity.find(({ subjectId }) => subjectId === fault.id);
   if (stored) {
-    const same =
+    const hasSameContent =
       stored.raisedBy === fault.raisedBy &&
       stored.description === fault.description &&
       stored.photoUrls.join() === fault.photoUrls.join() &&
-      // A fault raised without a cost may have been given one since.
-      (fault.estCost === null || stored.estCost === fault.estCost);
-    if (!same) throw new Refusal(idTaken('fault'));
+      firstActivity?.text === activityText;
+    if (!hasSameContent) throw new Refusal(idTaken('fault'));
     return unchanged(order);
   }
-  // Activity shows with its subject, so a hidden subject's id would bring its activity to light.
-  if (order.activity.some(({ subjectId }) => subjectId === fault.id)) {
-    throw new Refusal(idTaken('record'));
-  }
+  // Activity is visible with its subject, so reusing a hidden subject's id would expose its activity.
+  if (firstActivity) throw new Refusal(idTaken('record'));
 
-  const deed = `raised the fault ${faultName(fault)}`;
-  const otherSide = byManager ? order.customerId : managersOf(order);
+  const recipient = byManager ? order.customerId : managersOf(order);
   const notice =
     fault.estCost === null
-      ? tell(otherSide, order, 'Fault raised', `${act.actor.displayName} ${deed}`)
+      ? tell(recipient, order, 'Fault raised', `${act.actor.displayName} ${activityText}`)
       : askAboutRepair(order, act, fault, fault.estCost);
   return {
-    order: amend(order, act, { faults: [...order.faults, fault] }, deed, fault.id),
+    order: amend(order, act, { faults: [...order.faults, fault] }, activityText, fault.id),
     notices: [notice],
   };
 }

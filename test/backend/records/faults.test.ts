@@ -54,6 +54,34 @@ test('a fault sent again is one fault, and its id is good for no other', async (
   expect((await view(manager, order)).faults).toEqual([fault]);
 });
 
+test('a retry succeeds after the fault’s cost has changed', async ({ yard }) => {
+  const { manager } = yard;
+  const order = await yard.assignedOrder();
+  const form = { id: randomUUID(), description: 'Dent', estCost: 50 };
+  await perform(manager, order, 'faults', form);
+  const updatedFault = await manager.ok('PATCH', `/faults/${form.id}`, { estCost: 60 });
+
+  expect(await perform(manager, order, 'faults', form)).toEqual(updatedFault);
+});
+
+test('a retry that omits the initial cost is rejected with id_taken', async ({ yard }) => {
+  const order = await yard.assignedOrder();
+  const form = { id: randomUUID(), description: 'Dent' };
+  await perform(yard.manager, order, 'faults', { ...form, estCost: 50 });
+
+  expect(await attempt(yard.manager, order, 'faults', form)).toMatchObject(
+    refusal(409, 'id_taken'),
+  );
+});
+
+test('the activity states the cost that a fault was raised with', async ({ yard }) => {
+  const order = await yard.assignedOrder();
+  await perform(yard.manager, order, 'faults', { description: 'Dent', estCost: 50 });
+
+  const { activity } = await view(yard.customer, order);
+  expect(activity.at(-1).text).toBe('raised the fault “Dent” at $50.00');
+});
+
 test('a retry finds its fault after the order was declined, when a new one is refused', async ({
   yard,
 }) => {
