@@ -12,11 +12,12 @@ import type { Backend } from '../backend';
 import { ownUploads } from '../media/sql';
 import { changeOrder } from '../orders/service';
 
-/** Only what the author sent, since they may have lost access to the order by the time of a retry. */
-function acknowledgement(order: Order, milestoneId: string): Milestone {
+/** Returns only what the author sent, since they may have lost access to the order before a retry. */
+function getSubmittedRecord(order: Order, milestoneId: string): Milestone {
   const record = order.milestones.find(({ id }) => id === milestoneId);
   assert(record);
-  return asFirstRecorded(record);
+  const setAside = record.setAside?.byId === record.recordedBy ? record.setAside : null;
+  return { ...asFirstRecorded(record), setAside };
 }
 
 export async function receiveRecord(
@@ -29,7 +30,7 @@ export async function receiveRecord(
   const saved = await changeOrder(backend, author, orderId, (order, act) =>
     recordMilestone(order, act, form, uploads),
   );
-  return acknowledgement(saved, form.id);
+  return getSubmittedRecord(saved, form.id);
 }
 
 export async function receiveHandIn(
@@ -43,5 +44,5 @@ export async function receiveHandIn(
   const saved = await changeOrder(backend, author, orderId, (order, act) =>
     handInRecord(order, act, form, uploads),
   );
-  return acknowledgement(saved, form.id);
+  return getSubmittedRecord(saved, form.id);
 }

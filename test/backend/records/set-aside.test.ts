@@ -151,3 +151,22 @@ test('a removed driver can hand in even after a decline, and one never assigned 
     milestones: [{ recordedBy: stacker.id }],
   });
 });
+
+test('the response to a hand-in has setAside set', async ({ yard }) => {
+  const { stacker } = yard;
+  const { order } = await gatedIn(yard);
+
+  expect(await perform(stacker, order, 'hand-ins', await lateGateIn(stacker))).toMatchObject({
+    setAside: { byId: stacker.id, reason: 'I was offline' },
+  });
+});
+
+test('the response to a driver’s retry omits the manager’s setAside', async ({ yard }) => {
+  const { manager, stacker } = yard;
+  const order = await yard.assignedOrder();
+  const form = await recordBy(stacker, 'gate_in');
+  await perform(stacker, order, 'milestones', form);
+  await perform(manager, order, `milestones/${form.id}/set-aside`, { reason: 'Wrong box' });
+
+  expect(await perform(stacker, order, 'milestones', form)).toMatchObject({ setAside: null });
+});
