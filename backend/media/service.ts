@@ -29,16 +29,22 @@ const UNATTACHED_LIFETIME = 7 * DAY;
 /** Writes the bytes of an upload to the path that it is given. */
 type Delivery = (path: string) => Promise<void>;
 
-async function putOnDisk(root: string, mediaId: string, deliver: Delivery): Promise<PhotoFiles> {
+async function writeUpload(root: string, mediaId: string, deliver: Delivery): Promise<PhotoFiles> {
   const path = join(await incomingFolder(root), mediaId);
   try {
     await deliver(path);
-    const developed = await developPhoto(path);
-    await writePhoto(root, mediaId, developed);
-    return developed;
+    const files = await developPhoto(path);
+    await writePhoto(root, mediaId, files);
+    return files;
   } finally {
     await rm(path, { force: true });
   }
+}
+
+function throwStorageError({ log }: Backend, err: unknown): never {
+  if (err instanceof Refusal) throw err;
+  log.error({ err }, 'A photo could not be written to MEDIA_DIR');
+  throw new Refusal({ code: 'unavailable', message: 'The server cannot store photos just now' });
 }
 
 /** The files are on disk before the row commits, so an acknowledged photo is never missing. */
@@ -47,26 +53,23 @@ export async function storePhoto(
   uploader: Viewer,
   deliver: Delivery,
 ): Promise<{ url: string; sha256: string }> {
-  await backend.rateLimits.spend({ uploads: uploader.id });
+  const { db, log, now, rateLimits, settings } = backend;
+  await rateLimits.spend({ uploads: uploader.id });
   const id = randomUUID();
-  const { photo } = await putOnDisk(backend.settings.MEDIA_DIR, id, deliver).catch(
-    (err: unknown) => {
-      if (err instanceof Refusal) throw err;
-      backend.log.error({ err }, 'A photo could not be written to MEDIA_DIR');
-      throw new Refusal({
-        code: 'unavailable',
-        message: 'The server cannot store photos just now',
-      });
-    },
-  );
-  const sha256 = hash('sha256', photo);
-  await insertUpload(backend.db, {
-    id,
-    uploadedBy: uploader.id,
-    sha256,
-    createdAt: backend.now(),
-  });
-  return { url: photoUrlOf(id), sha256 };
+  try {
+    const { photo } = await writeUpload(settings.MEDIA_DIR, id, deliver).catch((error: unknown) =>
+      throwStorageError(backend, error),
+    );
+    const sha256 = hash('sha256', photo);
+    await insertUpload(db, { id, uploadedBy: uploader.id, sha256, createdAt: now() });
+    return { url: photoUrlOf(id), sha256 };
+  } catch (error) {
+    // removeUnattachedPhotos finds files by their media row, so it would never delete these.
+    await removePhoto(settings.MEDIA_DIR, id).catch((err: unknown) =>
+      log.warn({ err, mediaId: id }, 'Could not delete the files of a failed upload'),
+    );
+    throw error;
+  }
 }
 
 async function mayOpen(

@@ -195,3 +195,14 @@ test('an upload never attached goes after a week, and an attached one stays', as
     refusal(400, 'photo_missing'),
   );
 });
+
+test('an upload whose media row cannot be inserted leaves no files', async ({ ownYard }) => {
+  const yard = await ownYard();
+  await yard.sql('alter table media add constraint reject_inserts check (false)');
+
+  const response = await yard.stacker.call('POST', '/media', photoForm(await plainPhoto()));
+
+  expect(response.status).toBe(500);
+  const entries = await readdir(yard.settings.MEDIA_DIR, { recursive: true, withFileTypes: true });
+  expect(entries.filter((entry) => entry.isFile())).toEqual([]);
+});
