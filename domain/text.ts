@@ -10,7 +10,7 @@ export function characterCount(text: string): number {
   return Array.from(text).length;
 }
 
-export function tidyText(typed: string): string {
+function tidyText(typed: string): string {
   const blank = plainCharacters(typed).trim() === '';
   return blank ? '' : typed.normalize('NFC').replace(/\r\n?/g, '\n').trim();
 }

@@ -13,7 +13,7 @@ import { amount, id, instant, typedAmount, typedInstant, typedText } from '../ht
 import { milestone } from '../milestones/schemas';
 import { person } from '../users/schemas';
 
-export const orderStatus = z.enum(ORDER_STATUSES);
+const orderStatus = z.enum(ORDER_STATUSES);
 
 export const summaryFields = z.object({
   id,

@@ -8,7 +8,7 @@ import { formOf, isEditable, type LocalRecord } from './local-record';
 import type { Logbook, Rewrite } from './logbook';
 
 /** The pause before each retry. When they are spent, the record is marked failed. */
-export const RETRY_DELAYS = [1_000, 3_000, 9_000];
+const RETRY_DELAYS = [1_000, 3_000, 9_000];
 
 /** More would share a weak signal until all of them timed out. With two, one that hangs stops nothing. */
 const UPLOADS_AT_ONCE = 2;
