@@ -13,7 +13,7 @@ p { white-space: pre-wrap }
 .condition { padding: 3pt 12pt; border: 1.5pt solid; border-radius: 20pt; font-size: 12pt; font-weight: 700 }
 .good { color: #00704a } .dirty { color: #7a5c00 } .damaged { color: #b91c1c }
 dl { display: grid; grid-template-columns: repeat(3, 1fr); gap: 7pt 12pt }
-.unfolded { display: grid; grid-template: ". roof ." ". right ." "doors floor front" ". left ." / 1fr 3fr 1fr;
+.unfolded { display: grid; grid-template: ". roof ." ". left ." "doors floor front" ". right ." / 1fr 3fr 1fr;
   gap: 2pt; break-inside: avoid }
 .unfolded div { padding: 2pt 4pt; border: .75pt solid #9aa0b0; color: #565b6b; font-size: 8.5pt; text-align: center }
 .unfolded b { margin: 0 4pt }
