@@ -3,6 +3,7 @@ export const LIMITS = {
   textLength: 500,
   placeLength: 120,
   nameLength: 80,
+  pushTokenLength: 1024,
   tagLength: 24,
   emailLength: 254,
   passwordMinLength: 8,

@@ -28,6 +28,8 @@ export interface User extends Person {
   email: string | null;
   phone: string | null;
   notificationsEnabled: boolean;
+  /** The device token that a `PushGateway` registered, if any. */
+  pushToken: string | null;
   createdAt: Instant;
 }
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 import { DAY, type Objection, type Role, toInstant, type User } from '@/domain';
 import { batched } from '../db/batch';
 import type { Db } from '../db/connect';
-import { sessions } from '../db/schema';
+import { sessions, users } from '../db/schema';
 import { anyOf, select } from '../db/select';
 import { broadcast } from '../realtime/broadcast';
 import { USER_COLUMNS } from '../users/sql';
@@ -72,18 +72,24 @@ export function createSessions(database: Db, key: string): Sessions {
   };
 }
 
-async function endWhere(db: Db, which: SQL): Promise<void> {
-  const ended = await db.delete(sessions).where(which).returning();
+async function deleteSessions(db: Db, condition: SQL): Promise<void> {
+  const deleted = await db.delete(sessions).where(condition).returning();
+  // A signed-out device must not receive the user's push notifications.
+  const userIds = deleted.map(({ userId }) => userId);
+  await db
+    .update(users)
+    .set({ pushToken: null })
+    .where(and(inArray(users.id, userIds), isNotNull(users.pushToken)));
   await broadcast(
     db,
-    ended.map(({ id, userId }) => ({ kind: 'signed_out', sessionId: id, userId })),
+    deleted.map(({ id, userId }) => ({ kind: 'signed_out', sessionId: id, userId })),
   );
 }
 
 export function endSession(db: Db, sessionId: string): Promise<void> {
-  return endWhere(db, eq(sessions.id, sessionId));
+  return deleteSessions(db, eq(sessions.id, sessionId));
 }
 
 export function endSessionsOf(db: Db, userId: string): Promise<void> {
-  return endWhere(db, eq(sessions.userId, userId));
+  return deleteSessions(db, eq(sessions.userId, userId));
 }

@@ -1,5 +1,5 @@
 import { createRoute, z } from '@hono/zod-openapi';
-import { ROLES } from '@/domain';
+import { LIMITS, ROLES } from '@/domain';
 import { answers, createRouter, done, DONE, takes } from '../http/router';
 import { idParam, pageOf, searchQuery, typedText } from '../http/schemas';
 import { changeRole } from './roles';
@@ -7,7 +7,11 @@ import { user } from './schemas';
 import { deleteAccount, listPeople, updateProfile } from './service';
 
 const profileForm = z
-  .object({ displayName: typedText, notificationsEnabled: z.boolean() })
+  .object({
+    displayName: typedText,
+    notificationsEnabled: z.boolean(),
+    pushToken: typedText.min(1).max(LIMITS.pushTokenLength).nullable(),
+  })
   .partial();
 
 export const userRoutes = createRouter()
@@ -24,7 +28,7 @@ export const userRoutes = createRouter()
     createRoute({
       method: 'patch',
       path: '/users/me',
-      summary: 'Change your name or your notification toggle',
+      summary: 'Change your name, notification toggle or push token',
       request: { body: takes(profileForm) },
       responses: answers(user),
     }),

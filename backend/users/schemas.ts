@@ -9,6 +9,7 @@ export const user: z.ZodType<User> = person
     email: z.string().nullable(),
     phone: z.string().nullable(),
     notificationsEnabled: z.boolean(),
+    pushToken: z.string().nullable(),
     createdAt: instant,
   })
   .openapi('User');

@@ -14,7 +14,15 @@ import type { Backend } from '../backend';
 import { type Db, inTransaction } from '../db/connect';
 import { clearNotifications } from '../notifications/sql';
 import { hasBusinessInHand } from '../orders/lists';
-import { eraseUser, lockUser, type PeopleQuery, renameUser, selectUsers, updateUser } from './sql';
+import {
+  eraseUser,
+  lockUser,
+  type PeopleQuery,
+  renameUser,
+  selectUsers,
+  setPushToken,
+  updateUser,
+} from './sql';
 
 export function listPeople({ db }: Backend, viewer: User, query: PeopleQuery): Promise<Page<User>> {
   if (viewer.role !== 'admin') throw new Refusal(ACCESS_DENIED);
@@ -28,22 +36,25 @@ export async function lockCaller(db: Db, caller: User): Promise<User> {
   return user;
 }
 
+type ProfileUpdate = Partial<Pick<User, 'displayName' | 'notificationsEnabled' | 'pushToken'>>;
+
 export function updateProfile(
   backend: Backend,
   caller: User,
-  {
-    displayName,
-    notificationsEnabled,
-  }: Partial<Pick<User, 'displayName' | 'notificationsEnabled'>>,
+  { displayName, notificationsEnabled, pushToken }: ProfileUpdate,
 ): Promise<User> {
   return inTransaction(backend.db, async (db) => {
     let user = await lockCaller(db, caller);
     if (displayName !== undefined) {
       user = await renameUser(db, user, fieldValue('displayName', readDisplayName(displayName)));
     }
-    return notificationsEnabled === undefined
-      ? user
-      : updateUser(db, user, { notificationsEnabled });
+    if (notificationsEnabled !== undefined) {
+      user = await updateUser(db, user, { notificationsEnabled });
+    }
+    if (pushToken !== undefined) {
+      user = await setPushToken(db, user, pushToken);
+    }
+    return user;
   });
 }
 

@@ -8,7 +8,8 @@ import { users } from '../db/schema';
 import { containing, instant, select } from '../db/select';
 
 export const USER_COLUMNS = `u.id, u.display_name as "displayName", u.role, u.email, u.phone,
-  u.notifications_enabled as "notificationsEnabled", ${instant('u.created_at')} as "createdAt"`;
+  u.notifications_enabled as "notificationsEnabled", u.push_token as "pushToken",
+  ${instant('u.created_at')} as "createdAt"`;
 
 type UserKey = Address | { kind: 'id'; value: string } | { kind: 'role'; value: 'admin' };
 
@@ -68,6 +69,15 @@ export async function updateUser(
 ): Promise<User> {
   await db.update(users).set(patch).where(eq(users.id, user.id));
   return { ...user, ...patch };
+}
+
+/** Also removes `pushToken` from its previous user, because several users can share one device. */
+export async function setPushToken(db: Db, user: User, pushToken: string | null): Promise<User> {
+  if (pushToken !== null) {
+    await db.update(users).set({ pushToken: null }).where(eq(users.pushToken, pushToken));
+  }
+  await db.update(users).set({ pushToken }).where(eq(users.id, user.id));
+  return { ...user, pushToken };
 }
 
 /** Leaves only the name, which past orders go on showing. */

@@ -120,6 +120,7 @@ CREATE TABLE "users" (
 	"phone" text,
 	"password_hash" text,
 	"notifications_enabled" boolean DEFAULT true NOT NULL,
+	"push_token" text,
 	"search_key" text NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	"deleted_at" timestamp(3) with time zone,

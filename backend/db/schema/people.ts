@@ -26,6 +26,7 @@ export const users = pgTable(
     phone: text().unique(),
     passwordHash: text(),
     notificationsEnabled: boolean().notNull().default(true),
+    pushToken: text(),
     searchKey: text().notNull(),
     createdAt: timestamp(INSTANT).notNull().defaultNow(),
     deletedAt: timestamp(INSTANT),
