@@ -59,6 +59,8 @@ export const measure = {
   field: 52,
   /** For hands in gloves. */
   gateTarget: 56,
+  /** The narrowest that a card's main button gets before it wraps to its own row. */
+  cardButton: 180,
   dialog: 420,
   sheet: 520,
   column: 720,
@@ -66,6 +68,9 @@ export const measure = {
   inboxList: 420,
   deskFrom: 1024,
 } as const;
+
+/** Upper limits on the system font scale. */
+export const maxFontScale = { content: 2, compact: 1.3 } as const;
 
 /** A browser shows its own sans-serif until Inter has loaded. A phone takes one name only. */
 function inter(face: string): string {

@@ -40,7 +40,7 @@ export function PriceTable({ rules }: PriceTableProps): ReactElement {
                   key={opType}
                   title={OP_NAMES[opType]}
                   caption={rule ? `Plus ${money(rule.perDayStorage)} a day` : 'Cannot be ordered'}
-                  trail={
+                  detail={
                     rule ? (
                       <AppText variant="subheading" ink="gold">
                         {money(rule.basePrice)}

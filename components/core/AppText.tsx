@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { lettering, palette, type Tone, tones } from '@/constants/design';
+import { MaxFontScaleContext } from '@/hooks/useFontScale';
 
 export type Ink = Tone | 'main' | 'soft' | 'muted' | 'onFill' | 'onGold';
 
@@ -37,7 +38,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       style={[
         styles.text,
         lettering[variant],

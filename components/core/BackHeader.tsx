@@ -4,6 +4,7 @@ import { gap, palette } from '@/constants/design';
 import { goBack } from '@/lib/navigation';
 import { AppText } from './AppText';
 import { Column } from './Column';
+import { FontScaleLimit } from './FontScaleLimit';
 import { readable } from './readable';
 import { RoundButton } from './RoundButton';
 import { Row } from './Row';
@@ -18,26 +19,28 @@ interface BackHeaderProps {
 
 export function BackHeader({ title, subtitle, parent, children }: BackHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
-      <Row gap="ms" style={readable}>
-        {parent !== null && (
-          <RoundButton icon="chevron-left" label="Back" onPress={() => goBack(parent)} />
-        )}
-        <Row wrap spread gap="xs" style={styles.rest}>
-          <Column style={styles.titles}>
-            <AppText variant="heading" role="heading" figures={/\d/.test(title)}>
-              {title}
-            </AppText>
-            {subtitle ? (
-              <AppText variant="caption" ink="soft">
-                {subtitle}
+    <FontScaleLimit>
+      <View style={styles.header}>
+        <Row gap="ms" style={readable}>
+          {parent !== null && (
+            <RoundButton icon="chevron-left" label="Back" onPress={() => goBack(parent)} />
+          )}
+          <Row wrap spread gap="xs" style={styles.rest}>
+            <Column style={styles.titles}>
+              <AppText variant="heading" role="heading" figures={/\d/.test(title)}>
+                {title}
               </AppText>
-            ) : null}
-          </Column>
-          {children}
+              {subtitle ? (
+                <AppText variant="caption" ink="soft">
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </Column>
+            {children}
+          </Row>
         </Row>
-      </Row>
-    </View>
+      </View>
+    </FontScaleLimit>
   );
 }
 

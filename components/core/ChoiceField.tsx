@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { OptionCell, type OptionCellProps } from './OptionCell';
 import { Row } from './Row';
 import { Section } from './Section';
@@ -17,7 +18,7 @@ interface ChoiceFieldProps<Value> {
   value: Value | null;
   onChange: (value: Value) => void;
   problem?: string;
-  /** How many equal cells go on a line. By default, all of them. */
+  /** Cells per row, halved for large text. Defaults to `choices.length`. */
   columns?: number;
   gate?: boolean;
 }
@@ -31,6 +32,7 @@ export function ChoiceField<Value>({
   columns = choices.length,
   gate,
 }: ChoiceFieldProps<Value>): ReactElement {
+  const columnCount = useIsLargeText() ? Math.ceil(columns / 2) : columns;
   return (
     <Section label={label} problem={problem}>
       <Row wrap role="radiogroup" aria-label={label} style={styles.cells}>
@@ -42,7 +44,7 @@ export function ChoiceField<Value>({
             gate={gate}
             chosen={option === value}
             onPress={() => onChange(option)}
-            style={{ flexBasis: `${100 / (columns + 1)}%` }}
+            style={{ flexBasis: `${100 / (columnCount + 1)}%` }}
           />
         ))}
       </Row>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { corner, gap, type Tone, tones } from '@/constants/design';
 import { formatBadge } from '@/lib/format';
 import { AppText } from './AppText';
+import { FontScaleLimit } from './FontScaleLimit';
 
 interface CountBadgeProps {
   count: number;
@@ -13,9 +14,11 @@ export function CountBadge({ count, tone = 'gold' }: CountBadgeProps): ReactElem
   if (count === 0) return null;
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].ink }]}>
-      <AppText variant="tag" ink="onGold" centred numberOfLines={1}>
-        {formatBadge(count)}
-      </AppText>
+      <FontScaleLimit>
+        <AppText variant="tag" ink="onGold" centred numberOfLines={1}>
+          {formatBadge(count)}
+        </AppText>
+      </FontScaleLimit>
     </View>
   );
 }

@@ -16,12 +16,12 @@ interface FactRowProps {
 
 export function FactRow({ icon, label, value, onPress }: FactRowProps): ReactElement {
   const row = (
-    <Row style={styles.row}>
-      <Glyph name={icon} size={18} ink="muted" />
-      <AppText ink="soft" style={styles.label}>
-        {label}
-      </AppText>
-      <AppText variant="strong" ink={onPress ? 'blue' : 'main'} fill style={styles.value}>
+    <Row wrap spread style={styles.row}>
+      <Row>
+        <Glyph name={icon} size={18} ink="muted" />
+        <AppText ink="soft">{label}</AppText>
+      </Row>
+      <AppText variant="strong" ink={onPress ? 'blue' : 'main'}>
         {value}
       </AppText>
     </Row>
@@ -36,7 +36,10 @@ export function FactRow({ icon, label, value, onPress }: FactRowProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: measure.target, paddingVertical: gap.sm },
-  label: { maxWidth: '50%' },
-  value: { textAlign: 'right' },
+  row: {
+    minHeight: measure.target,
+    alignContent: 'center',
+    rowGap: gap.xs,
+    paddingVertical: gap.ms,
+  },
 });

@@ -2,18 +2,19 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { gap, palette } from '@/constants/design';
 import { Column } from './Column';
+import { FontScaleLimit } from './FontScaleLimit';
 import { readable } from './readable';
 
 interface FooterBarProps {
   children: ReactNode;
 }
 
-/** Stays put under the scrolling part of a screen. */
+/** A fixed bar below a screen's scroll view. */
 export function FooterBar({ children }: FooterBarProps): ReactElement {
   return (
     <View style={styles.footer}>
       <Column gap="sm" style={readable}>
-        {children}
+        <FontScaleLimit>{children}</FontScaleLimit>
       </Column>
     </View>
   );

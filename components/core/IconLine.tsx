@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { gap } from '@/constants/design';
+import { lettering } from '@/constants/design';
 import type { IconName } from '@/constants/signals';
+import { useFontScale } from '@/hooks/useFontScale';
 import { AppText, type Ink } from './AppText';
 import { Glyph } from './Glyph';
+import { preventReferenceBreaks } from './line-breaks';
 import { Row } from './Row';
 
 interface IconLineProps {
@@ -14,13 +16,14 @@ interface IconLineProps {
 }
 
 export function IconLine({ icon, text, ink = 'soft', lines }: IconLineProps): ReactElement {
+  const lineHeight = lettering.small.lineHeight * useFontScale();
   return (
     <Row top style={styles.line}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Glyph name={icon} size={16} ink={ink} />
       </View>
       <AppText ink={ink} numberOfLines={lines}>
-        {text}
+        {preventReferenceBreaks(text)}
       </AppText>
     </Row>
   );
@@ -28,5 +31,5 @@ export function IconLine({ icon, text, ink = 'soft', lines }: IconLineProps): Re
 
 const styles = StyleSheet.create({
   line: { flexShrink: 1 },
-  icon: { paddingTop: gap.hair },
+  icon: { justifyContent: 'center' },
 });

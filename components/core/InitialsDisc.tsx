@@ -9,11 +9,15 @@ interface InitialsDiscProps {
   size?: number;
 }
 
-export function InitialsDisc({ name, ...look }: InitialsDiscProps): ReactElement {
+export function InitialsDisc({ name, ...discProps }: InitialsDiscProps): ReactElement {
   const initials = name.split(' ').flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? []);
   return (
     <View aria-hidden>
-      <Disc text={initials.slice(0, 2).join('').toUpperCase()} {...look} />
+      <Disc
+        icon={initials.length === 0 ? 'person-outline' : undefined}
+        text={initials.slice(0, 2).join('').toUpperCase()}
+        {...discProps}
+      />
     </View>
   );
 }

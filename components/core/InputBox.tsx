@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { type TextInput as NativeInput, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, use } from 'react';
+import { type TextInput as NativeInput, StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { corner, gap, measure, palette, tones } from '@/constants/design';
 import type { IconName } from '@/constants/signals';
+import { MaxFontScaleContext, useFontScale } from '@/hooks/useFontScale';
 import { Glyph } from './Glyph';
 
 export interface InputBoxProps extends Omit<
@@ -18,9 +19,9 @@ export interface InputBoxProps extends Omit<
 }
 
 export function InputBox({ label, onChange, icon, trail, ...input }: InputBoxProps): ReactElement {
-  // Paper gives a field a fixed height, so it has to be told about large type.
-  const height = measure.field * Math.max(1, Math.sqrt(useWindowDimensions().fontScale));
-  const room = {
+  // Paper's TextInput has a fixed height that ignores the font scale.
+  const height = measure.field * Math.max(1, Math.sqrt(useFontScale()));
+  const padding = {
     paddingLeft: icon ? measure.target : gap.md,
     paddingRight: trail ? measure.target : gap.md,
   };
@@ -32,12 +33,15 @@ export function InputBox({ label, onChange, icon, trail, ...input }: InputBoxPro
         aria-label={label}
         onChangeText={onChange}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={use(MaxFontScaleContext)}
         placeholderTextColor={palette.inkMuted}
         activeOutlineColor={tones.amber.ink}
         outlineStyle={{ borderWidth: 1, borderRadius: corner.field, backgroundColor: palette.wash }}
         style={[styles.field, !input.multiline && { height }]}
-        contentStyle={[room, input.multiline && { minHeight: 1.75 * height, paddingTop: gap.ms }]}
+        contentStyle={[
+          padding,
+          input.multiline && { minHeight: 1.75 * height, paddingTop: gap.ms },
+        ]}
         {...input}
       />
       {icon && (

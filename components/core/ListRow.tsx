@@ -4,6 +4,7 @@ import { gap, measure } from '@/constants/design';
 import { AppText, type Ink } from './AppText';
 import { Column } from './Column';
 import { Glyph } from './Glyph';
+import { Row } from './Row';
 import { Tappable } from './Tappable';
 
 interface ListRowProps {
@@ -11,6 +12,9 @@ interface ListRowProps {
   caption?: string | null;
   ink?: Ink;
   lead?: ReactNode;
+  /** A chip or an amount beside the title. It wraps below when both do not fit. */
+  detail?: ReactNode;
+  /** A control at the end of the row. */
   trail?: ReactNode;
   /** Under the caption. */
   children?: ReactNode;
@@ -24,6 +28,7 @@ export function ListRow({
   caption,
   ink,
   lead,
+  detail,
   trail,
   children,
   onPress,
@@ -33,13 +38,16 @@ export function ListRow({
   const content = (
     <>
       {lead}
-      <Column fill>
-        <AppText variant="subheading" ink={chosen ? 'gold' : ink}>
-          {title}
-        </AppText>
-        {caption ? <AppText ink="muted">{caption}</AppText> : null}
-        {children}
-      </Column>
+      <Row wrap spread gap="xs" style={styles.content}>
+        <Column style={styles.text}>
+          <AppText variant="subheading" ink={chosen ? 'gold' : ink}>
+            {title}
+          </AppText>
+          {caption ? <AppText ink="muted">{caption}</AppText> : null}
+          {children}
+        </Column>
+        {detail}
+      </Row>
       {trail}
       {isChoice && (
         <Glyph
@@ -72,4 +80,6 @@ const styles = StyleSheet.create({
     minHeight: measure.gateTarget,
     paddingVertical: gap.ms,
   },
+  content: { flex: 1 },
+  text: { flexShrink: 1 },
 });

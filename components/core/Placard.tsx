@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { gap, measure, type Tone } from '@/constants/design';
 import type { IconName } from '@/constants/signals';
 import { AppText } from './AppText';
@@ -15,10 +15,14 @@ export interface PlacardProps {
   action?: PillButtonProps;
 }
 
-/** Stands where content would: nothing yet, no matches, a failure, or a locked door. */
+/** An empty, error or access-denied state. It scrolls when large text makes it overflow. */
 export function Placard({ icon, title, text, tone, action }: PlacardProps): ReactElement {
   return (
-    <Column centred gap="md" style={styles.placard}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <Disc size={72} icon={icon} tone={tone} />
       <Column gap="xs">
         <AppText variant="heading" role="heading" centred>
@@ -29,15 +33,18 @@ export function Placard({ icon, title, text, tone, action }: PlacardProps): Reac
         </AppText>
       </Column>
       {action && <PillButton {...action} />}
-    </Column>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  placard: {
+  content: {
     flexGrow: 1,
     alignSelf: 'center',
     justifyContent: 'center',
+    alignItems: 'center',
+    gap: gap.md,
+    width: '100%',
     maxWidth: measure.dialog,
     padding: gap.xl,
   },

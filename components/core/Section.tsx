@@ -13,17 +13,19 @@ interface SectionProps {
   children: ReactNode;
 }
 
-/** A small label over a group or a field, with its hint or its problem under it. */
+/** A small label over a group or a field, with its hint or validation error below. */
 export function Section({ label, aside, hint, problem, children }: SectionProps): ReactElement {
   return (
     <Column gap="sm">
-      <Row spread>
+      <Row wrap spread gap="xs">
         <AppText variant="label" ink="muted">
           {label}
         </AppText>
-        <AppText variant="caption" ink="muted">
-          {aside}
-        </AppText>
+        {aside ? (
+          <AppText variant="caption" ink="muted">
+            {aside}
+          </AppText>
+        ) : null}
       </Row>
       {children}
       <ProblemLine problem={problem} />

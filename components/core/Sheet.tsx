@@ -4,6 +4,8 @@ import { corner, gap, palette } from '@/constants/design';
 import { useIsDesk } from '@/hooks/useIsDesk';
 import { AppText } from './AppText';
 import { Column } from './Column';
+import { FontScaleLimit } from './FontScaleLimit';
+import { preventReferenceBreaks } from './line-breaks';
 import { Overlay } from './Overlay';
 import { PillButton, type PillButtonProps } from './PillButton';
 import { ProblemLine } from './ProblemLine';
@@ -39,10 +41,12 @@ export function Sheet({
       <View style={[styles.handle, desk && styles.hidden]} />
       <Row style={styles.head}>
         <Column fill>
-          <AppText variant="heading" role="heading">
-            {title}
-          </AppText>
-          {subtitle ? <AppText ink="muted">{subtitle}</AppText> : null}
+          <FontScaleLimit>
+            <AppText variant="heading" role="heading">
+              {title}
+            </AppText>
+            {subtitle ? <AppText ink="muted">{preventReferenceBreaks(subtitle)}</AppText> : null}
+          </FontScaleLimit>
         </Column>
         <RoundButton bare icon="close" label="Close" onPress={onClose} />
       </Row>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip } from 'react-native-paper';
-import { corner, gap, lettering, tint, type Tone, tones } from '@/constants/design';
+import { corner, gap, lettering, maxFontScale, tint, type Tone, tones } from '@/constants/design';
 import type { IconName } from '@/constants/signals';
 import { Glyph } from './Glyph';
 
@@ -17,7 +17,7 @@ export function TintChip({ label, tone, icon }: TintChipProps): ReactElement {
       compact
       accessibilityRole="text"
       icon={icon && (() => <Glyph name={icon} size={14} ink={tone} />)}
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={maxFontScale.compact}
       style={[styles.chip, tint(tone)]}
       textStyle={[lettering.tag, styles.label, { color: tones[tone].ink }]}
     >

@@ -45,7 +45,7 @@ export function DriverPicker({
             lead={<InitialsDisc name={displayName} tone="blue" size={42} />}
             title={displayName}
             caption={countOf(activeJobs, 'active job')}
-            trail={
+            detail={
               id === marked && (
                 <TintChip
                   label={seated ? 'Has the job' : 'Suggested'}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AppText, Disc, ListRow, RowPanel } from '@/components/core';
+import { AppText, Disc, ListRow, preventReferenceBreaks, RowPanel } from '@/components/core';
 import type { OrderNotification } from '@/domain';
 import { useWording } from '@/hooks/useWording';
 import { followNotification } from '@/lib/notifications';
@@ -26,7 +26,7 @@ export function NotificationCard({ notification }: NotificationCardProps): React
         title={title}
         onPress={() => followNotification(workspace, notification)}
       >
-        <AppText ink="soft">{text}</AppText>
+        <AppText ink="soft">{preventReferenceBreaks(text)}</AppText>
         <AppText variant="caption" ink={read ? 'muted' : 'gold'}>
           {time(createdAt)}
           {!read && ' · Unread'}

@@ -22,7 +22,7 @@ export function CustomerPanel({ order }: CustomerPanelProps): ReactElement | nul
     contact: { email, phone },
     pastOrders,
   } = review;
-  const reach = (url: string): void =>
+  const openContactUrl = (url: string): void =>
     task.run(() => openURL(url), { failed: 'No app on this device can open that' });
 
   return (
@@ -36,7 +36,7 @@ export function CustomerPanel({ order }: CustomerPanelProps): ReactElement | nul
                 label="Email"
                 value={email}
                 onPress={() =>
-                  reach(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`)
+                  openContactUrl(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`)
                 }
               />
             )}
@@ -45,7 +45,7 @@ export function CustomerPanel({ order }: CustomerPanelProps): ReactElement | nul
                 icon="call"
                 label="Phone"
                 value={phone}
-                onPress={() => reach(`tel:${phone}`)}
+                onPress={() => openContactUrl(`tel:${phone}`)}
               />
             )}
           </RowPanel>
@@ -62,7 +62,7 @@ export function CustomerPanel({ order }: CustomerPanelProps): ReactElement | nul
                 key={past.id}
                 title={formatContainerNo(past.containerNo)}
                 caption={time(past.plannedTime)}
-                trail={<StatusChip order={past} />}
+                detail={<StatusChip order={past} />}
                 onPress={() => openOrder(past.id)}
               />
             ))}

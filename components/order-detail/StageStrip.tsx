@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Column, Disc, Panel, Row } from '@/components/core';
 import { gap, palette, tones } from '@/constants/design';
 import { isUnderway, MILESTONE_NAMES, type Order, sequenceOf, takesDrivers } from '@/domain';
+import { useIsLargeText } from '@/hooks/useFontScale';
 
 interface StageStripProps {
   order: Order;
 }
 
-function stagesOf(order: Order): { name: string; done: boolean }[] {
+function getStages(order: Order): { name: string; done: boolean }[] {
   const agreed = takesDrivers(order);
   const agreeing =
     order.kind === 'yard'
@@ -24,54 +25,64 @@ function stagesOf(order: Order): { name: string; done: boolean }[] {
   return [...agreeing, { name: 'Assign', done: isUnderway(order) }, ...moves];
 }
 
-/** The stages of an open order: mint done, gold current, grey later. */
+/** The stages of an open order. With large text, one summary line replaces the labels. */
 export function StageStrip({ order }: StageStripProps): ReactElement {
-  const stages = stagesOf(order);
-  const current = stages.findIndex(({ done }) => !done);
-  const link = (to: number): ReactElement => (
+  const isLargeText = useIsLargeText();
+  const stages = getStages(order);
+  const currentIndex = stages.findIndex(({ done }) => !done);
+  const summary = `Step ${currentIndex + 1} of ${stages.length}: ${stages[currentIndex]?.name}`;
+  const renderConnector = (toIndex: number): ReactElement => (
     <View
       style={[
-        styles.link,
-        to <= current && styles.travelled,
-        (to === 0 || to === stages.length) && styles.none,
+        styles.connector,
+        toIndex <= currentIndex && styles.completed,
+        (toIndex === 0 || toIndex === stages.length) && styles.hidden,
       ]}
     />
   );
 
   return (
-    <Panel
-      accessible
-      role="img"
-      aria-label={`Step ${current + 1} of ${stages.length}: ${stages[current]?.name}`}
-      style={styles.strip}
-    >
-      {stages.map(({ name, done }, index) => {
-        const ahead = index === current ? 'gold' : 'grey';
-        return (
-          <Column key={name} fill gap="xs">
-            <Row gap="xs">
-              {link(index)}
-              <Disc
-                size={32}
-                tone={done ? 'mint' : ahead}
-                icon={done ? 'check' : undefined}
-                text={String(index + 1)}
-              />
-              {link(index + 1)}
-            </Row>
-            <AppText variant="tag" ink={done ? 'mint' : ahead} centred>
-              {name}
-            </AppText>
-          </Column>
-        );
-      })}
+    <Panel accessible role="img" aria-label={summary} style={styles.panel}>
+      <View style={styles.stages}>
+        {stages.map(({ name, done }, index) => {
+          const isCurrent = index === currentIndex;
+          const pendingTone = isCurrent ? 'gold' : 'grey';
+          const tone = done ? 'mint' : pendingTone;
+          return (
+            <Column key={name} fill gap="xs">
+              <Row gap="xs">
+                {renderConnector(index)}
+                <Disc
+                  size={32}
+                  tone={tone}
+                  solid={isCurrent}
+                  icon={done ? 'check' : undefined}
+                  text={String(index + 1)}
+                />
+                {renderConnector(index + 1)}
+              </Row>
+              {!isLargeText && (
+                <AppText variant="tag" ink={tone} centred>
+                  {name}
+                </AppText>
+              )}
+            </Column>
+          );
+        })}
+      </View>
+      {isLargeText && (
+        <AppText variant="tag" ink="gold" centred>
+          {summary}
+        </AppText>
+      )}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: 0, paddingHorizontal: gap.xs },
-  link: { flex: 1, height: 2, backgroundColor: palette.hairlineStrong },
-  travelled: { backgroundColor: tones.mint.edge },
-  none: { opacity: 0 },
+  panel: { paddingHorizontal: gap.xs },
+  stages: { flexDirection: 'row' },
+  connector: { flex: 1, height: 2, backgroundColor: palette.hairlineStrong },
+  completed: { backgroundColor: tones.mint.edge },
+  hidden: { opacity: 0 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { AppText, Column, Disc, Row } from '@/components/core';
+import { AppText, Column, Disc, FontScaleLimit, Row } from '@/components/core';
 import { formatContainerNo, type OrderSummary } from '@/domain';
 
 interface BoxHeadingProps {
@@ -14,9 +14,11 @@ export function BoxHeading({ order, children }: BoxHeadingProps): ReactElement {
     <Row gap="ms">
       <Disc size={48} text={order.containerType} />
       <Column fill>
-        <AppText variant="heading" figures>
-          {formatContainerNo(order.containerNo)}
-        </AppText>
+        <FontScaleLimit>
+          <AppText variant="heading" figures>
+            {formatContainerNo(order.containerNo)}
+          </AppText>
+        </FontScaleLimit>
         <Row wrap spread gap="xs">
           <AppText ink="muted">{order.reference}</AppText>
           {children}

@@ -36,5 +36,5 @@ export function QuoteFigure({ amount, rates, storageDays }: QuoteFigureProps): R
 }
 
 const styles = StyleSheet.create({
-  breakdown: { alignItems: 'flex-end' },
+  breakdown: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, CountBadge, Tappable } from '@/components/core';
+import { AppText, CountBadge, FontScaleLimit, Tappable } from '@/components/core';
 import { corner, gap, measure, palette, tint, tones } from '@/constants/design';
 import { type ContainerFace, countOf, type DamageMark, FACE_NAMES } from '@/domain';
 import { FaceArt } from './FaceArt';
@@ -16,7 +16,7 @@ const NET: ContainerFace[][] = [['roof'], ['left'], ['doors', 'floor', 'front'],
 
 /** The container cut open and laid flat around its floor, with a count on each damaged face. */
 export function UnfoldedBox({ marks, chosen, onChoose }: UnfoldedBoxProps): ReactElement {
-  function draw(face: ContainerFace): ReactElement {
+  function renderFace(face: ContainerFace): ReactElement {
     const count = marks.filter((mark) => mark.face === face).length;
     const style = [
       styles.face,
@@ -62,7 +62,7 @@ export function UnfoldedBox({ marks, chosen, onChoose }: UnfoldedBoxProps): Reac
     >
       {NET.map((faces) => (
         <View key={faces[0]} style={styles.row}>
-          {faces.map(draw)}
+          <FontScaleLimit>{faces.map(renderFace)}</FontScaleLimit>
         </View>
       ))}
     </View>
@@ -86,8 +86,8 @@ const styles = StyleSheet.create({
     borderColor: palette.hairlineStrong,
     backgroundColor: palette.wash,
   },
-  side: { width: '56%' },
-  end: { width: '20%' },
+  side: { width: '50%' },
+  end: { width: '23.5%' },
   target: { minHeight: measure.gateTarget },
   chosen: { borderWidth: 2, borderColor: tones.gold.ink },
 });

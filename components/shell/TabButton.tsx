@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, CountBadge, Glyph, Tappable } from '@/components/core';
+import { AppText, CountBadge, FontScaleLimit, Glyph, Tappable } from '@/components/core';
 import { corner, gap, measure, tones } from '@/constants/design';
 import type { IconName } from '@/constants/signals';
 
@@ -27,15 +27,17 @@ export function TabButton({
       role="tab"
       aria-selected={current}
       onPress={onPress}
-      style={desk ? [styles.beside, current && styles.lit] : styles.below}
+      style={desk ? [styles.beside, current && styles.selected] : styles.below}
     >
-      <View style={!desk && [styles.well, current && styles.lit]}>
+      <View style={!desk && [styles.well, current && styles.selected]}>
         <Glyph name={icon} size={24} ink={ink} />
       </View>
-      <AppText variant={desk ? 'strong' : 'tag'} ink={ink} fill={desk}>
-        {label}
-      </AppText>
-      <View style={!desk && styles.corner}>
+      <FontScaleLimit>
+        <AppText variant={desk ? 'strong' : 'tag'} ink={ink} fill={desk}>
+          {label}
+        </AppText>
+      </FontScaleLimit>
+      <View style={!desk && styles.badge}>
         <CountBadge count={count} />
       </View>
     </Tappable>
@@ -53,6 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: corner.field,
   },
   well: { paddingHorizontal: gap.md, paddingVertical: gap.hair, borderRadius: corner.field },
-  lit: { backgroundColor: tones.gold.fill },
-  corner: { position: 'absolute', top: gap.hair, left: '50%', marginLeft: gap.sm },
+  selected: { backgroundColor: tones.gold.fill },
+  badge: { position: 'absolute', top: gap.hair, left: '50%', marginLeft: gap.ms },
 });

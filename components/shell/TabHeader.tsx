@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Column,
+  FontScaleLimit,
   InitialsDisc,
   readable,
   RoundButton,
@@ -40,52 +41,54 @@ export function TabHeader({
   const unread = useUnreadCount();
   const name = useMe().data?.displayName ?? '';
   return (
-    <Column style={[readable, styles.header]}>
-      <Row>
-        <Column fill>
-          <AppText variant="title" role="heading">
-            {title}
-          </AppText>
-          <AppText ink="soft" numberOfLines={1}>
-            {count !== undefined && (
-              <AppText variant="strong" ink="gold">
-                {count.toLocaleString('en')}{' '}
-              </AppText>
-            )}
-            {subtitle}
-          </AppText>
-        </Column>
-        <RoundButton
-          icon="notifications-none"
-          label={`Notifications, ${unread} unread`}
-          count={unread}
-          onPress={() => router.navigate('/notifications')}
-        />
-        <Tappable
-          aria-label="Your account"
-          onPress={() => router.navigate('/profile')}
-          style={styles.avatar}
-        >
-          <InitialsDisc name={name} size={measure.target} />
-        </Tappable>
-      </Row>
-      {!plain && (
-        <Row spread>
-          <Row wrap style={styles.pills}>
-            <ConnectionPill />
-            <PendingSyncPill />
-            <AlertsPill />
-          </Row>
-          {action}
+    <FontScaleLimit>
+      <Column style={[readable, styles.header]}>
+        <Row>
+          <Column fill>
+            <AppText variant="title" role="heading">
+              {title}
+            </AppText>
+            <AppText ink="soft" numberOfLines={1}>
+              {count !== undefined && (
+                <AppText variant="strong" ink="gold">
+                  {count.toLocaleString('en')}{' '}
+                </AppText>
+              )}
+              {subtitle}
+            </AppText>
+          </Column>
+          <RoundButton
+            icon="notifications-none"
+            label={`Notifications, ${unread} unread`}
+            count={unread}
+            onPress={() => router.navigate('/notifications')}
+          />
+          <Tappable
+            aria-label="Your account"
+            onPress={() => router.navigate('/profile')}
+            style={styles.avatar}
+          >
+            <InitialsDisc name={name} size={measure.target} />
+          </Tappable>
         </Row>
-      )}
-      <Column gap="sm">{children}</Column>
-    </Column>
+        {!plain && (
+          <Row spread>
+            <Row wrap style={styles.pills}>
+              <ConnectionPill />
+              <PendingSyncPill />
+              <AlertsPill />
+            </Row>
+            {action}
+          </Row>
+        )}
+        <Column gap="sm">{children}</Column>
+      </Column>
+    </FontScaleLimit>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: gap.md },
+  header: { paddingTop: gap.md, paddingBottom: gap.xs },
   avatar: { borderRadius: corner.round },
   pills: { flex: 1, minHeight: measure.target, alignContent: 'center', rowGap: 0 },
 });
