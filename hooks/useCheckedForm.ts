@@ -23,6 +23,8 @@ export interface CheckedForm<Values> {
   field: <Name extends keyof Values & string>(name: Name) => FieldBinding<Values[Name]>;
   submit: () => void;
   busy: boolean;
+  /** Whether any value differs from `initial`. */
+  isDirty: boolean;
   /** What went wrong that belongs to no field. */
   failure: string | null;
   firstProblem: string | undefined;
@@ -35,7 +37,7 @@ interface FormOptions<Values, Result> extends Outcome {
   send: (result: Result) => Promise<unknown>;
 }
 
-/** A form whose problems, our own or the server's, show beside their fields. Nothing typed is lost. */
+/** Form state that shows client and server validation errors beside their fields. */
 export function useCheckedForm<Values extends FieldValues, Result extends FieldValues>({
   initial,
   read,
@@ -61,11 +63,11 @@ export function useCheckedForm<Values extends FieldValues, Result extends FieldV
     },
   });
   const values = useWatch({ control }) as Values;
-  const { errors, isSubmitted } = formState;
-  const problemOf = (name: string): string | undefined =>
+  const { errors, isDirty, isSubmitted } = formState;
+  const getErrorMessage = (name: string): string | undefined =>
     errors[name]?.message as string | undefined;
 
-  function showProblems(error: unknown): never {
+  function showServerErrors(error: unknown): never {
     const fields = Object.entries((error instanceof Refusal && error.fields) || {});
     const own = fields.filter(([name]) => name in initial);
     for (const [name, message] of own) setError(name as Path<Values>, { message });
@@ -74,7 +76,7 @@ export function useCheckedForm<Values extends FieldValues, Result extends FieldV
   }
 
   const submit = handleSubmit(
-    (result) => task.run(() => send(result).catch(showProblems), outcome),
+    (result) => task.run(() => send(result).catch(showServerErrors), outcome),
     () => device.haptic('error'),
   );
 
@@ -82,15 +84,18 @@ export function useCheckedForm<Values extends FieldValues, Result extends FieldV
     values,
     field: (name) => ({
       value: values[name],
-      problem: problemOf(name),
+      problem: getErrorMessage(name),
       onChange: (value) => {
-        setValue(name as string as Path<Values>, value as PathValue<Values, Path<Values>>);
+        setValue(name as string as Path<Values>, value as PathValue<Values, Path<Values>>, {
+          shouldDirty: true,
+        });
         if (isSubmitted) void trigger();
       },
     }),
     submit: () => void submit(),
     busy: task.busy,
-    failure: problemOf('root') ?? null,
-    firstProblem: Object.keys(initial).map(problemOf).find(Boolean),
+    isDirty,
+    failure: getErrorMessage('root') ?? null,
+    firstProblem: Object.keys(initial).map(getErrorMessage).find(Boolean),
   };
 }

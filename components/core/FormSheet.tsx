@@ -2,8 +2,11 @@ import type { ComponentProps, ReactElement } from 'react';
 import type { CheckedForm } from '@/hooks/useCheckedForm';
 import { Sheet } from './Sheet';
 
-interface FormSheetProps extends Omit<ComponentProps<typeof Sheet>, 'action' | 'failure'> {
-  form: Pick<CheckedForm<unknown>, 'submit' | 'busy' | 'failure'>;
+interface FormSheetProps extends Omit<
+  ComponentProps<typeof Sheet>,
+  'action' | 'failure' | 'isDirty'
+> {
+  form: Pick<CheckedForm<unknown>, 'submit' | 'busy' | 'failure' | 'isDirty'>;
   verb: string;
   danger?: boolean;
 }
@@ -14,6 +17,7 @@ export function FormSheet({ form, verb, danger, ...sheet }: FormSheetProps): Rea
     <Sheet
       {...sheet}
       failure={form.failure}
+      isDirty={form.isDirty}
       action={{ label: verb, look, busy: form.busy, onPress: form.submit }}
     />
   );

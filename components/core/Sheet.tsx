@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { corner, gap, palette } from '@/constants/design';
 import { useIsDesk } from '@/hooks/useIsDesk';
 import { AppText } from './AppText';
 import { Column } from './Column';
+import { DiscardPrompt } from './DiscardPrompt';
 import { FontScaleLimit } from './FontScaleLimit';
 import { preventReferenceBreaks } from './line-breaks';
 import { Overlay } from './Overlay';
@@ -16,9 +17,11 @@ interface SheetProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
-  /** The button that stays at the foot, under what went wrong when it was last pressed. */
+  /** The button in the fixed footer, below the `failure` message. */
   action?: PillButtonProps;
   failure?: string | null;
+  /** Whether the sheet has unsaved input. If so, closing it needs confirmation. */
+  isDirty?: boolean;
   children?: ReactNode;
 }
 
@@ -28,17 +31,21 @@ export function Sheet({
   onClose,
   action,
   failure,
+  isDirty,
   children,
 }: SheetProps): ReactElement {
-  const desk = useIsDesk();
+  const isDesktop = useIsDesk();
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const requestClose = (): void => (isDirty ? setIsConfirmingClose(true) : onClose());
+
   return (
     <Overlay
       title={title}
-      onClose={onClose}
-      placement={desk ? 'centre' : 'bottom'}
+      onClose={requestClose}
+      placement={isDesktop ? 'centre' : 'bottom'}
       holdsInput={Boolean(action)}
     >
-      <View style={[styles.handle, desk && styles.hidden]} />
+      <View style={[styles.handle, isDesktop && styles.hidden]} />
       <Row style={styles.head}>
         <Column fill>
           <FontScaleLimit>
@@ -48,7 +55,7 @@ export function Sheet({
             {subtitle ? <AppText ink="muted">{preventReferenceBreaks(subtitle)}</AppText> : null}
           </FontScaleLimit>
         </Column>
-        <RoundButton bare icon="close" label="Close" onPress={onClose} />
+        <RoundButton bare icon="close" label="Close" onPress={requestClose} />
       </Row>
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -59,8 +66,16 @@ export function Sheet({
       </ScrollView>
       {action && (
         <Column gap="ms" style={styles.foot}>
-          <ProblemLine problem={failure} />
-          <PillButton size="main" {...action} />
+          <FontScaleLimit>
+            {isConfirmingClose ? (
+              <DiscardPrompt onKeep={() => setIsConfirmingClose(false)} onDiscard={onClose} />
+            ) : (
+              <>
+                <ProblemLine problem={failure} />
+                <PillButton size="main" {...action} />
+              </>
+            )}
+          </FontScaleLimit>
         </Column>
       )}
     </Overlay>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import {
   AmountField,
   FooterBar,
@@ -23,6 +23,7 @@ import { useOrderActions } from '@/lib/order-actions';
 import { newId } from '@/lib/services';
 import { useWorkspace } from '@/lib/workspace';
 import { COST_FIELD } from './CostSheet';
+import { DiscardFaultGuard } from './DiscardFaultGuard';
 import { useFaultPhotos } from './useFaultPhotos';
 
 interface FaultEntryProps {
@@ -33,6 +34,7 @@ export function FaultEntry({ order }: FaultEntryProps): ReactElement {
   const { device, viewer } = useWorkspace();
   const { raiseFault } = useOrderActions();
   const [id] = useState(() => newId(device));
+  const [isSaved, setIsSaved] = useState(false);
   const photos = useFaultPhotos();
   const intake = usePhotoIntake();
   const form = useCheckedForm({
@@ -40,10 +42,16 @@ export function FaultEntry({ order }: FaultEntryProps): ReactElement {
     read: (typed) => readFaultForm({ ...typed, photoUrls: photos.names }),
     send: async (content) => {
       await raiseFault(order.id, { ...content, id, photoUrls: await photos.upload() });
-      goBack(orderPath(order.id));
+      setIsSaved(true);
     },
     done: 'Fault raised',
   });
+  const hasUnsavedInput = !isSaved && (form.isDirty || photos.names.length > 0);
+
+  // Navigates after the render that unmounts DiscardFaultGuard, which would block it.
+  useEffect(() => {
+    if (isSaved) goBack(orderPath(order.id));
+  }, [isSaved, order.id]);
 
   return (
     <>
@@ -86,6 +94,7 @@ export function FaultEntry({ order }: FaultEntryProps): ReactElement {
           onPress={form.submit}
         />
       </FooterBar>
+      {hasUnsavedInput && <DiscardFaultGuard />}
     </>
   );
 }
