@@ -27,7 +27,7 @@ export function PriceTable({ rules }: PriceTableProps): ReactElement {
         <NoticePanel
           tone="blue"
           icon="tips-and-updates"
-          text="Start here: customers can order only the pairs that have a price. Then have your staff sign up, and give them their roles under People."
+          text="Start here: tap a row to set its price. Customers can order only what has one. Then have your staff sign up, and give them their roles under People."
         />
       )}
       {CONTAINER_TYPES.map((containerType) => (

@@ -34,7 +34,7 @@ export function CaptureForm({ record, previous }: CaptureFormProps): ReactElemen
               {formatContainerNo(record.order.containerNo)}
             </AppText>
             <AppText ink="soft" centred>
-              {record.order.containerType} · {record.order.reference} · Check it on the box
+              {record.order.containerType} · {record.order.reference} · Check the number
             </AppText>
           </Column>
         </Panel>

@@ -14,7 +14,7 @@ const STEPS_BACK = [15, 5];
 export function TimeEntry({ draft: { field, time, previous } }: TimeEntryProps): ReactElement {
   const wording = useWording();
   const { onChange, problem } = field('occurredAt');
-  const floor = previous
+  const lowerBoundHint = previous
     ? `, and not before ${theMilestone(previous.type)} (${wording.time(previous.occurredAt)})`
     : '';
 
@@ -24,7 +24,7 @@ export function TimeEntry({ draft: { field, time, previous } }: TimeEntryProps):
       value={time()}
       onChange={onChange}
       problem={problem}
-      hint={`At most ${MINUTES_AHEAD_ALLOWED} minutes from now${floor}.`}
+      hint={`No more than ${MINUTES_AHEAD_ALLOWED} minutes ahead${lowerBoundHint}.`}
     >
       <Row wrap>
         {STEPS_BACK.map((minutes) => (

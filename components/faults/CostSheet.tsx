@@ -29,9 +29,9 @@ export function CostSheet({ fault, onClose }: CostSheetProps): ReactElement {
 
   return (
     <FormSheet
-      title={fault.draft ? 'Send this fault on' : 'Cost of the repair'}
+      title={fault.draft ? 'Send this fault' : 'Cost of the repair'}
       subtitle={faultName(fault)}
-      verb="Send to the customer"
+      verb="Send to customer"
       form={form}
       onClose={onClose}
     >

@@ -49,7 +49,7 @@ export function FaultActions({ order, fault }: FaultActionsProps): ReactElement 
         <PillButton
           grow
           look={fault.estCost ? 'plain' : 'filled'}
-          label={may('send_on') ? 'Send on' : costVerb}
+          label={may('send_on') ? 'Send to customer' : costVerb}
           onPress={() => setStep('cost')}
         />
       )}

@@ -33,23 +33,19 @@ export function CardButtons({
       <PillButton icon="person-add" label="Assign" held={held} onPress={() => onDecide('assign')} />
     );
   }
-  const quoting = isOffered('quote', order, viewer);
-  const verb = quoting ? 'Quote' : 'Accept';
   if (order.flags.length > 0) {
     return (
-      <PillButton
-        look="plain"
-        icon="outlined-flag"
-        label={`${verb}…`}
-        spoken={`${verb}, after a review`}
-        held={held}
-        onPress={onReview}
-      />
+      <PillButton look="plain" icon="outlined-flag" label="Review" held={held} onPress={onReview} />
     );
   }
-  if (quoting)
+  if (isOffered('quote', order, viewer))
     return (
-      <PillButton icon="request-quote" label={verb} held={held} onPress={() => onDecide('quote')} />
+      <PillButton
+        icon="request-quote"
+        label="Quote"
+        held={held}
+        onPress={() => onDecide('quote')}
+      />
     );
   return (
     <>
@@ -61,7 +57,7 @@ export function CardButtons({
       />
       <PillButton
         icon="check"
-        label={verb}
+        label="Accept"
         busy={task.busy}
         held={held}
         onPress={() => task.run(() => accept(order.id).then(onAccepted), outcome)}

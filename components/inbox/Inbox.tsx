@@ -35,7 +35,7 @@ const EMPTY: Record<InboxSegment | 'narrowed', PlacardProps> = {
   narrowed: {
     icon: 'search-off',
     title: 'No matches',
-    text: 'Try less of the number, or clear the filters.',
+    text: 'Try a shorter search, or change the filters.',
   },
 };
 
@@ -122,7 +122,7 @@ export function Inbox(): ReactElement {
               <PillButton
                 look="gold"
                 icon="move-to-inbox"
-                label={`Show ${countOf(arrivals.length, 'arrival')}`}
+                label={`Show ${countOf(arrivals.length, 'new order')}`}
                 onPress={() => list.current?.scrollToIndex({ index: sortIn(), animated: false })}
               />
             </View>

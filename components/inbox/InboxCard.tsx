@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { AppText, Column, Disc, IconLine, Panel, Row, Tappable } from '@/components/core';
+import { Pressable, StyleSheet } from 'react-native';
+import { AppText, Column, Disc, Hairline, IconLine, Panel, Row, Tappable } from '@/components/core';
 import { corner, gap, measure, tones } from '@/constants/design';
 import { formatContainerNo, type InboxOrder, ROLE_NAMES, serviceName } from '@/domain';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { useWording } from '@/hooks/useWording';
 import { isolate } from '@/lib/format';
 import { openOrder } from '@/lib/navigation';
@@ -26,10 +27,11 @@ export function InboxCard({
   children,
 }: InboxCardProps): ReactElement {
   const { money, plannedTime, wait } = useWording();
+  const isLargeText = useIsLargeText();
   const { origin, destination } = order;
   const service =
     origin && destination ? `${isolate(origin)} → ${isolate(destination)}` : serviceName(order);
-  const needs = order.missingDrivers
+  const missingRoles = order.missingDrivers
     .map((role) => `a ${ROLE_NAMES[role].toLowerCase()}`)
     .join(' and ');
 
@@ -38,7 +40,7 @@ export function InboxCard({
       role="article"
       aria-label={order.reference}
       aria-current={current}
-      style={[styles.card, (current || ticked) && styles.lit]}
+      style={[styles.card, (current || ticked) && styles.selected]}
     >
       <Tappable
         role={ticked === undefined ? 'button' : 'checkbox'}
@@ -69,17 +71,21 @@ export function InboxCard({
             </AppText>
           </Column>
         </Row>
-        <Row spread>
-          <AppText numberOfLines={1}>{service}</AppText>
-          <AppText variant="caption" ink="muted" style={styles.whole}>
+        <Row wrap spread gap="xs">
+          <IconLine
+            icon={order.kind === 'yard' ? 'warehouse' : 'local-shipping'}
+            ink="blue"
+            text={service}
+          />
+          <AppText variant="caption" ink="muted">
             {order.reference}
           </AppText>
         </Row>
       </Tappable>
-      {needs !== '' && <IconLine icon="person-search" ink="blue" text={`Needs ${needs}`} />}
+      {missingRoles !== '' && <IconLine icon="person-search" text={`Needs ${missingRoles}`} />}
       {order.flags.map(({ kind, text, orderId }) => {
         const line = (
-          <IconLine key={kind} icon="flag" ink="amber" text={orderId ? `${text} ›` : text} />
+          <IconLine key={kind} icon="flag" ink="amber" text={orderId ? `${text}\u00A0›` : text} />
         );
         return orderId ? (
           <Tappable
@@ -95,24 +101,35 @@ export function InboxCard({
           line
         );
       })}
-      <Row style={styles.foot}>
-        <Column fill>
-          <AppText variant="strong">{plannedTime(order.plannedTime)}</AppText>
-          <AppText variant="caption" ink="muted">
-            Waiting {wait(order.createdAt)}
-          </AppText>
-        </Column>
-        {children}
-      </Row>
+      <Column gap="sm" style={styles.footer}>
+        <Hairline />
+        <Row wrap style={styles.actions}>
+          {/* Extends the card's touch area without adding a second control for screen readers. */}
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onPress}
+            style={[styles.times, isLargeText && styles.fullWidth]}
+          >
+            <AppText variant="strong">{plannedTime(order.plannedTime)}</AppText>
+            <AppText variant="caption" ink="muted">
+              Waiting {wait(order.createdAt)}
+            </AppText>
+          </Pressable>
+          {children}
+        </Row>
+      </Column>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: gap.xs, paddingVertical: gap.ms, borderRadius: corner.sheet },
-  lit: { borderColor: tones.gold.ink },
+  selected: { borderColor: tones.gold.ink },
   body: { gap: gap.xs },
-  whole: { flexShrink: 0 },
   link: { alignSelf: 'flex-start', maxWidth: '100%', paddingVertical: gap.hair },
-  foot: { minHeight: measure.target },
+  footer: { paddingTop: gap.hair },
+  actions: { justifyContent: 'flex-end' },
+  times: { flexGrow: 1, flexBasis: 0, justifyContent: 'center', minHeight: measure.target },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -31,12 +31,13 @@ export function InboxHeader({
   useShortcuts({ '/': () => search.current?.focus() });
   const selectable =
     kind === 'yard' && filter.segment === 'new' && (selecting || Boolean(counts.new));
+  const countedNoun = counts.new === 1 ? 'order' : 'orders';
 
   return (
     <TabHeader
       title="Inbox"
       count={counts.new}
-      subtitle={`new ${kind} ${counts.new === 1 ? 'order' : 'orders'}`}
+      subtitle={counts.new === undefined ? `New ${kind} orders` : `new ${kind} ${countedNoun}`}
       action={
         selectable && (
           <PillButton
@@ -52,7 +53,7 @@ export function InboxHeader({
         <Column fill>
           <SearchBox
             ref={search}
-            placeholder="Container, customer, station"
+            placeholder="Container or customer"
             onSearch={(q) => onFilter({ q })}
           />
         </Column>

@@ -73,7 +73,7 @@ export function OrderEntry({ again, onPlaced }: OrderEntryProps): ReactElement {
           {...field('containerNo')}
         />
         {warning && (
-          <NoticePanel text={`${warning}. Check it against the box. You can still order.`} />
+          <NoticePanel text={`${warning}. Check it against the container. You can still order.`} />
         )}
         <ChoiceField label="Container type" choices={TYPES} {...field('containerType')} />
         {values.kind === 'yard' ? (

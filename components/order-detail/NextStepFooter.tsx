@@ -2,12 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, FooterBar, PillButton, Row } from '@/components/core';
 import { type Decision, DecisionSheet } from '@/components/decisions';
-import { faultBlock, nextMilestone, type Order, theMilestone } from '@/domain';
+import { faultBlock, manages, nextMilestone, type Order, owns, theMilestone } from '@/domain';
 import { useJustMoved } from '@/hooks/useJustMoved';
 import { useUnsentRecords } from '@/hooks/useLocalRecords';
 import { useShortcuts } from '@/hooks/useShortcuts';
+import { useReview } from '@/lib/inbox';
 import { useWorkspace } from '@/lib/workspace';
-import { nextStepLine } from './next-step';
+import { describeNextStep } from './next-step';
 import { useOffers } from './useOffers';
 
 interface NextStepFooterProps {
@@ -28,14 +29,21 @@ export function NextStepFooter({ order, onDecided }: NextStepFooterProps): React
   );
 
   const [main, ...others] = offers;
+  const mustAnswerRepair = owns(viewer, order) && order.repairToAnswer;
   const gateBlock =
-    nextMilestone(order) === 'gate_out' ? faultBlock(order.faults, 'Gate-out') : null;
+    nextMilestone(order) === 'gate_out' && !mustAnswerRepair
+      ? faultBlock(order.faults, 'Gate-out')
+      : null;
   const [unsent] = useUnsentRecords(order.id);
   const warning =
     gateBlock?.message ??
     blocked ??
     (unsent && `Nobody else sees ${theMilestone(unsent.type)} until it syncs`);
-  const line = warning ?? nextStepLine(order, viewer);
+  const review = useReview(order);
+  const areFlagsPending = order.status === 'submitted' && manages(viewer, order) && !review;
+  const line = areFlagsPending
+    ? 'Flags for this order have not loaded yet'
+    : (warning ?? describeNextStep(order, viewer));
 
   return (
     <>

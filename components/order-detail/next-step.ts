@@ -11,8 +11,9 @@ import {
 } from '@/domain';
 
 /** One line on what comes next for an order. Null when nothing does. */
-export function nextStepLine(order: Order, viewer: Viewer): string | null {
-  const [missing] = missingDrivers(order);
+export function describeNextStep(order: Order, viewer: Viewer): string | null {
+  if (owns(viewer, order) && order.repairToAnswer) return 'Next, approve or reject the repair';
+  const [missingRole] = missingDrivers(order);
   const next = nextMilestone(order);
   switch (order.status) {
     case 'submitted':
@@ -25,12 +26,15 @@ export function nextStepLine(order: Order, viewer: Viewer): string | null {
         ? 'Next, accept or reject the quote'
         : 'Next, the customer answers the quote';
     case 'completed':
-      return isInYard(order) ? 'The yard releases the container when it leaves' : null;
+      if (!isInYard(order)) return null;
+      return manages(viewer, order)
+        ? 'Release the container when it leaves'
+        : 'The yard releases the container when it leaves';
     case 'cancelled':
       return null;
     default:
-      if (missing && !order.driverId)
-        return `Next, it needs a ${ROLE_NAMES[missing].toLowerCase()}`;
+      if (missingRole && !order.driverId)
+        return `Next, it needs a ${ROLE_NAMES[missingRole].toLowerCase()}`;
       return next ? `Next comes ${theMilestone(next)}` : null;
   }
 }

@@ -40,7 +40,7 @@ export function ShelfCard({ order }: ShelfCardProps): ReactElement {
         <PillButton label="Review" icon="fact-check" onPress={open} />
       ) : (
         <PillButton
-          label={isOpen(order) ? 'Follow' : 'Timeline'}
+          label={isOpen(order) ? 'Track' : 'Timeline'}
           icon="timeline"
           look={isOpen(order) ? 'filled' : 'plain'}
           onPress={open}

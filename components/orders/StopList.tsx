@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText, Column, RailStep } from '@/components/core';
 import type { IconName } from '@/constants/signals';
 import { countOf, type OrderSummary, serviceName } from '@/domain';
-import { useWording } from '@/hooks/useWording';
+import { useWording, type Wording } from '@/hooks/useWording';
 
 interface StopListProps {
   order: OrderSummary;
@@ -14,9 +14,12 @@ interface Stop {
   text: string | null;
 }
 
-function stopsOf(order: OrderSummary, time: string): [Stop, Stop] {
+function getStops(order: OrderSummary, wording: Wording): [Stop, Stop] {
+  const time = wording.plannedTime(order.plannedTime);
   const days = countOf(order.storageDays ?? 0, 'day');
-  const gate: Stop = { icon: 'login', label: 'Planned gate-in', text: time };
+  const gate: Stop = order.gateInAt
+    ? { icon: 'login', label: 'Gate-in', text: wording.time(order.gateInAt) }
+    : { icon: 'login', label: 'Planned gate-in', text: time };
   const storage: Stop = {
     icon: 'warehouse',
     label: serviceName(order),
@@ -44,7 +47,7 @@ function stopsOf(order: OrderSummary, time: string): [Stop, Stop] {
 }
 
 export function StopList({ order }: StopListProps): ReactElement {
-  const stops = stopsOf(order, useWording().plannedTime(order.plannedTime));
+  const stops = getStops(order, useWording());
   return (
     <Column>
       {stops.map(({ icon, label, text }, index) => {

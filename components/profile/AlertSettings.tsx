@@ -24,7 +24,7 @@ export function AlertSettings({ me }: AlertSettingsProps): ReactElement {
         <ListRow
           lead={<Disc tile size={42} tone="blue" icon="notifications-none" />}
           title={isManager(me.role) ? 'Alerts and reminder mail' : 'Alerts'}
-          caption="The list under the bell always fills"
+          caption="The bell keeps every notification either way"
           trail={<Toggle label="Alerts" value={me.notificationsEnabled} onChange={toggle} />}
         />
       </RowPanel>

@@ -21,7 +21,7 @@ export function LeavingRows(): ReactElement {
         {(isDriver(role) || isManager(role)) && (
           <ListRow
             lead={<Disc tile size={42} tone="amber" icon="sync" />}
-            title="Records on this device"
+            title="Pending sync"
             caption="Drafts, and records not yet sent"
             onPress={() => router.navigate('/pending-sync')}
           />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { AppText, Column, IconLine, Row, TintChip } from '@/components/core';
-import { CONDITION_SIGNALS } from '@/constants/signals';
-import { CONDITION_NAMES, DAMAGE_NAMES, FACE_NAMES, FACT_NAMES, type RecordForm } from '@/domain';
+import { StyleSheet } from 'react-native';
+import { AppText, Column, IconLine, Row } from '@/components/core';
+import { DAMAGE_NAMES, FACE_NAMES, FACT_NAMES, type RecordForm } from '@/domain';
 import { TAGS } from './tags';
 import { UnfoldedBox } from './UnfoldedBox';
 
@@ -9,34 +9,44 @@ interface FindingsProps {
   record: RecordForm;
 }
 
-/** What a record says of the container: its condition, description, marks, seal, plate and slot. */
+/** A record's description, damage marks, seal number, truck plate and yard slot. */
 export function Findings({ record }: FindingsProps): ReactElement {
-  const { condition, description, marks = [] } = record;
+  const { description, marks = [] } = record;
   const tags = TAGS.filter(({ fact }) => record[fact]);
   return (
     <>
-      {condition && (
-        <Row>
-          <TintChip label={CONDITION_NAMES[condition]} {...CONDITION_SIGNALS[condition]} />
-        </Row>
-      )}
       {description ? <AppText selectable>{description}</AppText> : null}
       {marks.length > 0 && <UnfoldedBox marks={marks} />}
-      {marks.length + tags.length > 0 && (
+      {marks.length > 0 && (
         <Column>
-          {marks.map(({ face, kind, photoIndex }, place) => (
+          {marks.map(({ face, kind, photoIndex }, index) => (
             <IconLine
-              key={place}
+              key={index}
               icon="report-problem"
               ink="rose"
               text={`${FACE_NAMES[face]}: ${DAMAGE_NAMES[kind].toLowerCase()}${photoIndex === null ? '' : ` (photo ${photoIndex + 1})`}`}
             />
           ))}
-          {tags.map(({ fact, icon }) => (
-            <IconLine key={fact} icon={icon} text={`${FACT_NAMES[fact]} ${record[fact]}`} />
-          ))}
         </Column>
+      )}
+      {tags.length > 0 && (
+        <Row wrap top gap="ms">
+          {tags.map(({ fact }) => (
+            <Column key={fact} style={styles.tag}>
+              <AppText variant="label" ink="muted">
+                {FACT_NAMES[fact]}
+              </AppText>
+              <AppText variant="strong" selectable>
+                {record[fact]}
+              </AppText>
+            </Column>
+          ))}
+        </Row>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tag: { flexGrow: 1, flexShrink: 1 },
+});

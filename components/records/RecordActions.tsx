@@ -33,6 +33,7 @@ export function RecordActions({ order, record }: RecordActionsProps): ReactEleme
     <Row wrap>
       {hasReceipt && (
         <PillButton
+          grow
           look="plain"
           icon="print"
           label="Print receipt"
@@ -42,6 +43,7 @@ export function RecordActions({ order, record }: RecordActionsProps): ReactEleme
       )}
       {hasReceipt && share && (
         <PillButton
+          grow
           look="plain"
           icon="share"
           label="Share PDF"

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { AppText, Column, NoticePanel } from '@/components/core';
 import { Thumbnails } from '@/components/photos';
-import { describeCorrection, type Milestone, MILESTONE_NAMES } from '@/domain';
+import { describeCorrection, type Milestone } from '@/domain';
 import { useWording } from '@/hooks/useWording';
 import { isolate } from '@/lib/format';
 import { Findings } from './Findings';
+import { RecordTitle } from './RecordTitle';
 
 interface RecordBodyProps {
   record: Milestone;
@@ -13,27 +14,31 @@ interface RecordBodyProps {
 /** A record as it is read later, with what each correction replaced. */
 export function RecordBody({ record }: RecordBodyProps): ReactElement {
   const { time } = useWording();
+  const occurredTime = time(record.occurredAt);
+  const receivedTime = time(record.receivedAt);
   return (
     <>
       <Column>
-        <AppText variant="subheading">{MILESTONE_NAMES[record.type]}</AppText>
+        <RecordTitle type={record.type} condition={record.condition} />
         <AppText ink="soft">
-          {time(record.occurredAt)} · {isolate(record.recordedByName)}
+          {occurredTime} · {isolate(record.recordedByName)}
         </AppText>
-        <AppText variant="caption" ink="muted">
-          Received: {time(record.receivedAt)}
-        </AppText>
+        {receivedTime !== occurredTime && (
+          <AppText variant="caption" ink="muted">
+            Received: {receivedTime}
+          </AppText>
+        )}
       </Column>
-      <Findings record={record} />
       <Thumbnails of={record} />
-      {record.corrections.map((correction, place) => {
+      <Findings record={record} />
+      {record.corrections.map((correction, index) => {
         const changes = describeCorrection(correction, time).map(
           ({ name, before, after }) => `${name}: ${isolate(before)} → ${isolate(after)}`,
         );
         const heading = `Corrected by ${isolate(correction.byName)} · ${time(correction.at)}`;
         return (
           <NoticePanel
-            key={place}
+            key={index}
             tone="blue"
             icon="edit-note"
             text={[heading, ...changes, `Reason: ${correction.reason}`].join('\n')}

@@ -40,9 +40,7 @@ export function UnsentActions({ record }: UnsentActionsProps): ReactElement {
       {refused && (
         <PillButton look="plain" label="Hand to the manager" onPress={() => send(note)} />
       )}
-      {state !== 'waiting' && (
-        <PillButton look="link" label="Discard" onPress={() => setDiscarding(true)} />
-      )}
+      <PillButton look="link" label="Discard" onPress={() => setDiscarding(true)} />
       {discarding && (
         <ConsequenceDialog
           icon="delete-outline"

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { AppText, Column, type Ink, NoticePanel } from '@/components/core';
 import { DevicePhoto, PhotoGrid, PhotoTile } from '@/components/photos';
-import { MILESTONE_NAMES } from '@/domain';
 import { useNow } from '@/hooks/useNow';
 import { useWording } from '@/hooks/useWording';
 import {
@@ -13,6 +12,7 @@ import {
 } from '@/lib/outbox/local-record';
 import { useWorkspace } from '@/lib/workspace';
 import { Findings } from './Findings';
+import { RecordTitle } from './RecordTitle';
 import { UnsentActions } from './UnsentActions';
 
 interface UnsentRecordProps {
@@ -39,22 +39,21 @@ export function UnsentRecord({ record }: UnsentRecordProps): ReactElement {
   const { time } = useWording();
   const form = formOf(record, useNow());
   const { state, note } = record;
-  const stuck = state === 'failed' || state === 'refused';
+  const hasFailed = state === 'failed' || state === 'refused';
   const detail = note ?? (state === 'waiting' && 'It is sent as soon as there is a connection');
 
   return (
     <>
       <Column>
-        <AppText variant="subheading">{MILESTONE_NAMES[record.type]}</AppText>
+        <RecordTitle type={record.type} condition={record.condition} />
         <AppText ink="soft">{time(form.occurredAt)} · You</AppText>
       </Column>
       <NoticePanel
-        tone={stuck ? 'rose' : 'amber'}
-        icon={stuck ? 'sync-problem' : 'smartphone'}
+        tone={hasFailed ? 'rose' : 'amber'}
+        icon={hasFailed ? 'sync-problem' : 'smartphone'}
         text={[STATES[state], detail].filter(Boolean).join('. ')}
       />
-      <UnsentActions record={record} />
-      <Findings record={form} />
+      {state !== 'waiting' && <UnsentActions record={record} />}
       <PhotoGrid>
         {record.photos.map((photo, index) => (
           <PhotoTile key={photo.name} {...progressOf(photo, uploading)}>
@@ -62,6 +61,7 @@ export function UnsentRecord({ record }: UnsentRecordProps): ReactElement {
           </PhotoTile>
         ))}
       </PhotoGrid>
+      <Findings record={form} />
     </>
   );
 }

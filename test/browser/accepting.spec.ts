@@ -100,10 +100,10 @@ test('Accept on a flagged order opens the review, whose flag leads to the other 
   );
   const page = await visit(yard.manager);
   await expect(card(page, order)).toContainText(
-    /Wrong check digit.*Also on open order GT-10001.*Planned time has passed/,
+    /Wrong check digit.*Also on open order GT-\u206010001.*Planned time has passed/,
   );
 
-  await press(page, 'Accept, after a review');
+  await press(page, 'Review');
   for (const text of [
     'Before you accept',
     '+ 3 days × $5.00',

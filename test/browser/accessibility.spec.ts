@@ -113,15 +113,15 @@ for (const width of [360, 1280]) {
       yardOrder({ containerNo, opType: 'pickup_distribute', notes: LONG_TEXT }),
     );
     const page = await visit(yard.manager, '/', { viewport: { width, height: 800 } });
-    await auditScreen(page, 'Accept…');
+    await auditScreen(page, 'Review');
     await auditSheet(page, 'Sort and filter', 'Show orders');
-    await press(page, 'Accept, after a review');
+    await press(page, 'Review');
     await auditScreen(page, 'Before you accept');
     await auditSheet(page, 'Accept with a driver', 'Suggested');
     await auditSheet(page, 'Decline', 'Decline order');
     await press(page, /^Open: Still in the yard/);
     await auditScreen(page, 'Draft');
-    await auditSheet(page, 'Send on', 'Send to the customer');
+    await auditSheet(page, 'Send to customer', 'Send this fault');
     await auditSheet(page, 'Correct the gate-in', 'Save correction');
     await auditSheet(page, 'Set aside the gate-in', 'Set aside the gate-in?');
     await auditSheet(page, 'Release container', 'Release from the yard');

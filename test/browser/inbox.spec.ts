@@ -50,7 +50,7 @@ test('an arriving order moves no button until the manager asks for it', async ({
   await listed(page, waiting, urgent);
   expect((await accept.boundingBox()).y).toBe(before.y);
 
-  await press(page, 'Show 1 arrival');
+  await press(page, 'Show 1 new order');
   await listed(page, urgent, waiting);
 });
 

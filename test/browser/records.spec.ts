@@ -97,12 +97,12 @@ test('a draft is sent on with a cost, which blocks the release until it is rejec
 }) => {
   const { order } = await gatedIn(yard, { condition: 'damaged', description: 'Torn roof' });
   const manager = await visit(yard.manager, pathOf(order));
-  await press(manager, 'Send on');
+  await press(manager, 'Send to customer');
   await field(manager, 'Estimated repair cost').fill('1,200');
-  await press(manager, 'Send to the customer');
+  await press(sheet(manager), 'Send to customer');
   await sees(manager, /^1,200 is ambiguous/);
   await field(manager, 'Estimated repair cost').fill('1 200,50');
-  await press(manager, 'Send to the customer');
+  await press(sheet(manager), 'Send to customer');
   await sees(manager, 'Release is blocked: “Torn roof” is waiting for the customer’s decision');
 
   const customer = await visit(yard.customer);

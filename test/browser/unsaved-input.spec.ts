@@ -51,7 +51,7 @@ test.describe('the fault form', () => {
   test('does not block the sign-out that follows a role change', async ({ yard, visit }) => {
     const page = await visit(yard.manager, `${pathOf((await gatedIn(yard)).order)}/new-fault`);
     await field(page, 'Description').fill('The floor is wet');
-    await yard.admin.ok('PUT', `/users/${yard.manager.id}/role`, { role: 'customer' });
+    await yard.admin.ok('PATCH', `/users/${yard.manager.id}`, { role: 'customer' });
     await sees(page, 'Forgot password');
   });
 });

@@ -12,7 +12,7 @@ export default function PricesRoute(): ReactElement {
       <TabHeader
         title="Prices"
         count={query.data && `${query.data.length} of ${CONTAINER_TYPES.length * OP_TYPES.length}`}
-        subtitle="pairs priced"
+        subtitle={query.data ? 'prices set' : 'By type and operation'}
       />
       <QueryGate query={query}>
         {(rules) => (

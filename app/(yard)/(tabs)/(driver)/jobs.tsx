@@ -13,7 +13,7 @@ export default function JobsRoute(): ReactElement {
       <TabHeader
         title="Jobs"
         count={query.data && `${jobs.length}${query.hasNextPage ? '+' : ''}`}
-        subtitle="to do, earliest first"
+        subtitle={query.data ? 'to do, earliest first' : 'Earliest first'}
       />
       <PagedList
         query={query}
