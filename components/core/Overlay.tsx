@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { corner, gap, measure, palette } from '@/constants/design';
+import { corner, gap, maxFontScale, measure, palette } from '@/constants/design';
+import { MaxFontScaleContext } from '@/hooks/useFontScale';
 
 interface OverlayProps {
   title: string;
@@ -24,7 +25,7 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  const atFoot = placement === 'bottom';
+  const isAtBottom = placement === 'bottom';
   return (
     <Modal
       transparent
@@ -43,14 +44,15 @@ export function Overlay({
           style={[
             styles.body,
             { maxWidth: width },
-            atFoot ? { paddingBottom: bottom } : styles.raised,
+            isAtBottom ? { paddingBottom: bottom } : styles.raised,
           ]}
         >
           {/* Behind the content and not around it: on iOS a Surface would not shrink for the keyboard. */}
-          <Surface mode="flat" style={[styles.surface, atFoot && styles.footless]}>
+          <Surface mode="flat" style={[styles.surface, isAtBottom && styles.footless]}>
             {null}
           </Surface>
-          {children}
+          {/* An overlay that a header or footer renders must not inherit its FontScaleLimit. */}
+          <MaxFontScaleContext value={maxFontScale.content}>{children}</MaxFontScaleContext>
         </View>
         <Pressable
           aria-hidden

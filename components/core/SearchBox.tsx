@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { InputBox, type InputBoxProps } from './InputBox';
 import { RoundButton } from './RoundButton';
 
@@ -7,14 +8,15 @@ interface SearchBoxProps extends Pick<InputBoxProps, 'placeholder' | 'ref'> {
   onSearch: (q: string) => void;
 }
 
-const PAUSE = 200;
-const LONGEST_SEARCH = 120;
+const DEBOUNCE_MS = 200;
+const MAX_QUERY_LENGTH = 120;
 
-export function SearchBox({ onSearch, ...input }: SearchBoxProps): ReactElement {
+export function SearchBox({ onSearch, placeholder, ...input }: SearchBoxProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const [typed, setTyped] = useState('');
   const search = useEffectEvent(onSearch);
   useEffect(() => {
-    const timer = setTimeout(() => search(typed.trim()), PAUSE);
+    const timer = setTimeout(() => search(typed.trim()), DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [typed]);
 
@@ -22,9 +24,10 @@ export function SearchBox({ onSearch, ...input }: SearchBoxProps): ReactElement 
     <InputBox
       label="Search"
       icon="search"
+      placeholder={isLargeText ? 'Search' : placeholder}
       value={typed}
       onChange={setTyped}
-      maxLength={LONGEST_SEARCH}
+      maxLength={MAX_QUERY_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -50,7 +50,6 @@ export function InboxCard({
       >
         <Row gap="ms">
           <Disc
-            size={measure.target}
             text={order.containerType}
             icon={ticked ? 'check' : undefined}
             tone={ticked === false ? 'grey' : 'gold'}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, type Ink, Tappable } from '@/components/core';
+import { AppText, FontScaleLimit, type Ink, Tappable } from '@/components/core';
 import { corner, gap, palette } from '@/constants/design';
 
 interface PhotoTileProps {
@@ -26,9 +26,11 @@ export function PhotoTile({
     <>
       <View style={[styles.frame, vacant && styles.vacant]}>{children}</View>
       {caption ? (
-        <AppText variant="caption" ink={ink} centred>
-          {caption}
-        </AppText>
+        <FontScaleLimit>
+          <AppText variant="caption" ink={ink} centred>
+            {caption}
+          </AppText>
+        </FontScaleLimit>
       ) : null}
     </>
   );
