@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, FooterBar, PillButton, Row } from '@/components/core';
 import { type Decision, DecisionSheet } from '@/components/decisions';
-import { faultBlock, manages, nextMilestone, type Order, owns, theMilestone } from '@/domain';
+import { faultBlock, manages, nextMilestone, type Order, owns } from '@/domain';
 import { useJustMoved } from '@/hooks/useJustMoved';
 import { useUnsentRecords } from '@/hooks/useLocalRecords';
 import { useShortcuts } from '@/hooks/useShortcuts';
 import { useReview } from '@/lib/inbox';
 import { useWorkspace } from '@/lib/workspace';
-import { describeNextStep } from './next-step';
+import { describeNextStep, describeUnsentRecord } from './next-step';
 import { useOffers } from './useOffers';
 
 interface NextStepFooterProps {
@@ -35,10 +35,7 @@ export function NextStepFooter({ order, onDecided }: NextStepFooterProps): React
       ? faultBlock(order.faults, 'Gate-out')
       : null;
   const [unsent] = useUnsentRecords(order.id);
-  const warning =
-    gateBlock?.message ??
-    blocked ??
-    (unsent && `Nobody else sees ${theMilestone(unsent.type)} until it syncs`);
+  const warning = gateBlock?.message ?? blocked ?? (unsent && describeUnsentRecord(unsent));
   const review = useReview(order);
   const areFlagsPending = order.status === 'submitted' && manages(viewer, order) && !review;
   const line = areFlagsPending

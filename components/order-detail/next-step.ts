@@ -9,6 +9,13 @@ import {
   theMilestone,
   type Viewer,
 } from '@/domain';
+import type { LocalRecord } from '@/lib/outbox/local-record';
+
+export function describeUnsentRecord({ state, type }: LocalRecord): string {
+  return state === 'waiting'
+    ? `Nobody else sees ${theMilestone(type)} until it syncs`
+    : `Could not send ${theMilestone(type)}. Open Pending sync to see why`;
+}
 
 /** One line on what comes next for an order. Null when nothing does. */
 export function describeNextStep(order: Order, viewer: Viewer): string | null {

@@ -32,15 +32,15 @@ export function UnsentActions({ record }: UnsentActionsProps): ReactElement {
   return (
     <Row wrap>
       {(refused || state === 'failed') && (
-        <PillButton label="Retry" icon="refresh" onPress={() => send(record.handInReason)} />
+        <PillButton grow label="Retry" icon="refresh" onPress={() => send(record.handInReason)} />
       )}
       {(refused || state === 'draft') && (
-        <PillButton look="plain" label="Edit" onPress={() => openCapture(order.id, type)} />
+        <PillButton grow look="plain" label="Edit" onPress={() => openCapture(order.id, type)} />
       )}
       {refused && (
-        <PillButton look="plain" label="Hand to the manager" onPress={() => send(note)} />
+        <PillButton grow look="plain" label="Hand to the manager" onPress={() => send(note)} />
       )}
-      <PillButton look="link" label="Discard" onPress={() => setDiscarding(true)} />
+      <PillButton grow look="link" label="Discard" onPress={() => setDiscarding(true)} />
       {discarding && (
         <ConsequenceDialog
           icon="delete-outline"

@@ -3,7 +3,7 @@ import { gatedIn } from '../support/gate-in';
 import { perform, place } from '../support/steps';
 import { inHours, truckingOrder, yardOrder } from '../support/yard';
 import { DESK, expect, test } from './fixture';
-import { card, pathOf, sees, timeline } from './steps';
+import { captureGateIn, card, pathOf, sees, timeline } from './steps';
 
 test('a job card shows the customer’s notes', async ({ yard, visit }) => {
   const order = await yard.assignedOrder(yardOrder({ notes: 'Ground tier only' }));
@@ -26,6 +26,15 @@ test('the review says when its flags have not loaded', async ({ yard, visit }) =
     before: (page) => page.route('**/review', (route) => route.fulfill({ status: 500 })),
   });
   await sees(page, 'Flags for this order have not loaded yet');
+});
+
+test('the footer says when the server refused a record', async ({ yard, visit }) => {
+  const page = await visit(yard.stacker, `${pathOf(await yard.assignedOrder())}/record/gate_in`);
+  await page.route('**/milestones', (route) =>
+    route.fulfill({ status: 403, json: { code: 'forbidden', message: 'Access denied' } }),
+  );
+  await captureGateIn(page);
+  await sees(page, /^Could not send the gate-in/);
 });
 
 test('a backdated record shows when it was received', async ({ yard, visit }) => {
