@@ -49,7 +49,7 @@ test('three people take a container from order to timeline without a refresh', a
 
   await sees(customer, 'Completed · In yard');
   await expect(timeline(customer)).toContainText(
-    /Gate-in.*Sam Stacker.*Dirty.*Mud on the floor.*Doors, number/,
+    /Gate-in.*Dirty.*Sam Stacker.*Doors, number.*Mud on the floor/,
   );
   await expectLoaded(timeline(customer).getByAltText('Photo 1'));
   const [{ minutes }] = await yard.sql(
