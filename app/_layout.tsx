@@ -6,7 +6,7 @@ import { LookProvider } from '@/components/root';
 import { createQueryClient } from '@/lib/query-cache';
 import { useStoredSession } from '@/hooks/useStoredSession';
 
-export default function RootLayout(): ReactElement {
+export default function AppLayout(): ReactElement {
   const session = useStoredSession();
   const [queryClient] = useState(createQueryClient);
 

@@ -8,7 +8,14 @@ export default defineConfig({
   cacheDir: '.cache/vite',
   resolve: { alias: { '@': root } },
   test: {
-    include: ['test/{domain,backend,app}/**/*.test.ts'],
+    projects: [
+      // These files mock no module, so they can share one import of the server.
+      {
+        extends: true,
+        test: { name: 'server', include: ['test/{domain,backend}/**/*.test.ts'], isolate: false },
+      },
+      { extends: true, test: { name: 'app', include: ['test/app/**/*.test.ts'] } },
+    ],
     globalSetup: 'test/support/template.ts',
     // Each worker holds up to 35 PostgreSQL connections, of the 100 that a server allows by default.
     maxWorkers: 2,

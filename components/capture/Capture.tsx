@@ -57,14 +57,19 @@ export function Capture({ orderId, type }: CaptureProps): ReactElement {
     );
   return (
     <QueryGate query={query}>
-      {(known) => (
-        <Placard
-          icon="hourglass-top"
-          title="Nothing to record now"
-          text={objectionToRecording(known, viewer, type)?.message ?? ''}
-          action={action}
-        />
-      )}
+      {(loadedOrder) => {
+        const objection = objectionToRecording(loadedOrder, viewer, type);
+        const reason =
+          objection?.code === 'forbidden' ? 'Someone else records this step.' : objection?.message;
+        return (
+          <Placard
+            icon="hourglass-top"
+            title="Nothing to record now"
+            text={reason ?? ''}
+            action={action}
+          />
+        );
+      }}
     </QueryGate>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { AmountField, FormSheet } from '@/components/core';
-import { type Fault, faultName, readAmount, readForm } from '@/domain';
+import { type Fault, formatFaultName, readAmount, readForm } from '@/domain';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useOrderActions } from '@/lib/order-actions';
 
@@ -30,7 +30,7 @@ export function CostSheet({ fault, onClose }: CostSheetProps): ReactElement {
   return (
     <FormSheet
       title={fault.draft ? 'Send this fault' : 'Cost of the repair'}
-      subtitle={faultName(fault)}
+      subtitle={formatFaultName(fault)}
       verb="Send to customer"
       form={form}
       onClose={onClose}

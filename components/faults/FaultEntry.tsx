@@ -16,8 +16,9 @@ import {
   PhotoTile,
   usePhotoIntake,
 } from '@/components/photos';
-import { manages, type Order, readFaultForm } from '@/domain';
+import { type FaultForm, manages, type Order, readFaultForm } from '@/domain';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { isRefusal } from '@/lib/api';
 import { goBack, orderPath } from '@/lib/navigation';
 import { useOrderActions } from '@/lib/order-actions';
 import { newId } from '@/lib/services';
@@ -33,17 +34,27 @@ interface FaultEntryProps {
 export function FaultEntry({ order }: FaultEntryProps): ReactElement {
   const { device, viewer } = useWorkspace();
   const { raiseFault } = useOrderActions();
-  const [id] = useState(() => newId(device));
+  const [id, setId] = useState(() => newId(device));
   const [isSaved, setIsSaved] = useState(false);
   const photos = useFaultPhotos();
   const intake = usePhotoIntake();
+
+  async function submitFault(content: FaultForm): Promise<void> {
+    try {
+      await raiseFault(order.id, { ...content, id, photoUrls: await photos.upload() });
+      setIsSaved(true);
+    } catch (error) {
+      // id_taken means that an earlier request succeeded and its response was lost.
+      if (!isRefusal(error, 'id_taken')) throw error;
+      setId(newId(device));
+      throw new Error('Your earlier try went through. Raise this only if it is a second fault');
+    }
+  }
+
   const form = useCheckedForm({
     initial: { description: '', estCost: '' },
     read: (typed) => readFaultForm({ ...typed, photoUrls: photos.names }),
-    send: async (content) => {
-      await raiseFault(order.id, { ...content, id, photoUrls: await photos.upload() });
-      setIsSaved(true);
-    },
+    send: submitFault,
     done: 'Fault raised',
   });
   const hasUnsavedInput = !isSaved && (form.isDirty || photos.names.length > 0);

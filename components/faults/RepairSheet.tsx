@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { AppText, FormSheet, TextField } from '@/components/core';
-import { type Fault, faultName, readForm, readText } from '@/domain';
+import { type Fault, formatFaultName, readForm, readText } from '@/domain';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useWording } from '@/hooks/useWording';
 import { useOrderActions } from '@/lib/order-actions';
@@ -37,7 +37,7 @@ export function RepairSheet({ fault, answer, onClose }: RepairSheetProps): React
     <FormSheet
       danger={answer === 'rejected'}
       title={`${verb} the repair at ${money(expectedAmount)}?`}
-      subtitle={faultName(fault)}
+      subtitle={formatFaultName(fault)}
       verb={`${verb} repair`}
       form={form}
       onClose={onClose}

@@ -14,6 +14,7 @@ export const FAULT_STATUSES = [
 export type FaultStatus = (typeof FAULT_STATUSES)[number];
 
 const NAME_LENGTH = 60;
+const TRAILING_PARTIAL_WORD = /[.,]? \S{0,15}$/;
 
 export interface Fault {
   id: string;
@@ -35,10 +36,11 @@ export interface Fault {
 }
 
 /** The opening of a fault's description in quotes, to name it inside a sentence. */
-export function faultName(fault: Pick<Fault, 'description'>): string {
+export function formatFaultName(fault: Pick<Fault, 'description'>): string {
   const characters = Array.from(oneLine(fault.description));
-  const ellipsis = characters.length > NAME_LENGTH ? '…' : '';
-  return `“${characters.slice(0, NAME_LENGTH).join('')}${ellipsis}”`;
+  if (characters.length <= NAME_LENGTH) return `“${characters.join('')}”`;
+  const prefix = characters.slice(0, NAME_LENGTH).join('');
+  return `“${prefix.replace(TRAILING_PARTIAL_WORD, '')}…”`;
 }
 
 /** Which fault keeps the container in the yard, and why. */
@@ -54,5 +56,8 @@ export function faultBlock(
     fault.status === 'approved'
       ? 'is approved but not yet repaired'
       : 'is waiting for the customer’s decision';
-  return { code: 'blocked_by_fault', message: `${exit} is blocked: ${faultName(fault)} ${why}` };
+  return {
+    code: 'blocked_by_fault',
+    message: `${exit} is blocked: ${formatFaultName(fault)} ${why}`,
+  };
 }

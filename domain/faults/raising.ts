@@ -10,7 +10,7 @@ import { managersOf, manages } from '../orders/visibility';
 import { type FormReading, formValue, readForm } from '../reading';
 import { ACCESS_DENIED, idTaken, Refusal, refuseOn } from '../refusal';
 import { readRequiredText } from '../text';
-import { type Fault, faultName } from './fault';
+import { type Fault, formatFaultName } from './fault';
 
 export interface FaultForm {
   description: string;
@@ -47,14 +47,14 @@ function newFault(id: string, order: Order, { actor, now }: Act, content: FaultC
 
 export function askAboutRepair(order: Order, act: Act, fault: Fault, cost: Amount): Notice {
   const price = formatAmount(cost, act.yard.currency);
-  const question = `approve or reject the repair of ${faultName(fault)} at ${price}`;
+  const question = `approve or reject the repair of ${formatFaultName(fault)} at ${price}`;
   return tell(order.customerId, order, 'Repair needs your decision', question);
 }
 
 /** The activity text for a new fault. It preserves the initial `estCost`, which can change later. */
 function describeNewFault(fault: Fault, currency: string): string {
   const costText = fault.estCost === null ? '' : ` at ${formatAmount(fault.estCost, currency)}`;
-  return `raised the fault ${faultName(fault)}${costText}`;
+  return `raised the fault ${formatFaultName(fault)}${costText}`;
 }
 
 export function raiseFault(

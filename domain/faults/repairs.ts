@@ -23,7 +23,7 @@ import {
   wrongState,
 } from '../refusal';
 import { readOptionalText } from '../text';
-import { type Fault, faultBlock, faultName, type FaultStatus } from './fault';
+import { type Fault, faultBlock, formatFaultName, type FaultStatus } from './fault';
 import { askAboutRepair } from './raising';
 
 export type FaultAction =
@@ -113,7 +113,7 @@ function answer(
 
   const customerNote = fieldValue('customerNote', readOptionalText(update.customerNote));
   const resolvedAt = status === 'rejected' ? act.now : null;
-  const deed = `${status} the repair of ${faultName(fault)}`;
+  const deed = `${status} the repair of ${formatFaultName(fault)}`;
   const notice = tell(
     managersOf(order),
     order,
@@ -135,7 +135,7 @@ function giveCost(order: Order, act: Act, fault: Fault, typed: string): Change {
     customerNote: null,
     resolvedAt: null,
   };
-  const deed = `put the repair of ${faultName(fault)} at ${formatAmount(estCost, act.yard.currency)}`;
+  const deed = `put the repair of ${formatFaultName(fault)} at ${formatAmount(estCost, act.yard.currency)}`;
   return save(order, act, asked, deed, askAboutRepair(order, act, fault, estCost));
 }
 
@@ -147,12 +147,12 @@ function leaveOpen(order: Order, act: Act, fault: Fault): Change {
       act,
       fault,
       'Fault raised',
-      `raised the fault ${faultName(fault)}`,
+      `raised the fault ${formatFaultName(fault)}`,
     );
   }
   if (fault.status === 'open') return unchanged(order);
   refuseOn(objectionToFaultAction('withdraw_cost', order, act.actor, fault));
-  const deed = `withdrew the cost of ${faultName(fault)}`;
+  const deed = `withdrew the cost of ${formatFaultName(fault)}`;
   return saveAndTellCustomer(
     order,
     act,
@@ -167,7 +167,7 @@ function markRepaired(order: Order, act: Act, fault: Fault): Change {
   refuseOn(objectionToFaultAction('mark_repaired', order, act.actor, fault));
   const charge = fault.estCost === null ? ', at no charge' : '';
   const repaired: Fault = { ...fault, status: 'repaired', resolvedAt: act.now };
-  const deed = `marked ${faultName(fault)} repaired${charge}`;
+  const deed = `marked ${formatFaultName(fault)} repaired${charge}`;
   return saveAndTellCustomer(order, act, repaired, 'Fault repaired', deed);
 }
 
@@ -196,6 +196,6 @@ export function discardDraft(order: Order, act: Act, faultId: string): Change {
   const fault = faultOf(order, faultId);
   refuseOn(objectionToFaultAction('discard', order, act.actor, fault));
   const faults = order.faults.filter((other) => other !== fault);
-  const deed = `discarded the draft fault ${faultName(fault)}`;
+  const deed = `discarded the draft fault ${formatFaultName(fault)}`;
   return { order: amend(order, act, { faults }, deed, fault.id), notices: [], officeOnly: true };
 }

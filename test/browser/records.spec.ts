@@ -141,6 +141,21 @@ test('a customer raises a fault with a photo, and is offered no cost', async ({ 
   await expectLoaded(fault.getByAltText('Photo 1'));
 });
 
+test('a fault edited after a lost response can still be raised', async ({ yard, visit }) => {
+  const { order } = await gatedIn(yard);
+  const page = await visit(yard.customer, `${pathOf(order)}/new-fault`);
+  await page.route('**/faults', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await field(page, 'Description').fill('Wet floor');
+  await press(page, 'Raise fault');
+  await sees(page, /needs a connection/);
+
+  await field(page, 'Description').fill('Bent door');
+  await press(page, 'Raise fault');
+  await sees(page, /^Your earlier try went through/);
+  await press(page, 'Raise fault');
+  await expect(page.getByRole('article', { name: 'Fault' })).toHaveCount(2);
+});
+
 test('a blocked gate-out says which fault and why, offline too', async ({ yard, visit }) => {
   const { order } = await gatedIn(yard, { opType: 'storage_deliver' });
   await yard.manager.ok('POST', `/orders/${order.id}/faults`, {

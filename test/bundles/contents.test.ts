@@ -17,7 +17,7 @@ const DEV_ONLY_STRINGS = [
   'localMailbox',
   'localSms',
   'seedDemoYard',
-  'testDevice',
+  'asExpoSqlite',
   'phoneStore',
   'a test password',
 ];
