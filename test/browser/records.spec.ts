@@ -40,6 +40,18 @@ test('the viewer swipes between labelled photos and zooms', async ({ yard, visit
   await sees(page, '1 of 2 · Doors, number');
 });
 
+test('the viewer can be retried after its script failed to load', async ({ yard, visit }) => {
+  const { order } = await gatedIn(yard);
+  const page = await visit(yard.customer, pathOf(order));
+  await page.route('**/PhotoViewer-*.js', (route) => route.abort());
+  await press(page, 'View photo 1');
+  await sees(page, 'Could not load this');
+
+  await page.unrouteAll();
+  await press(page, 'Retry');
+  await sees(page, 'Gate-in photos');
+});
+
 test('Print receipt prints the receipt, not the screen', async ({ yard, visit }) => {
   const { order } = await gatedIn(yard, { sealNo: 'NQ42', description: '<b>as typed</b>' });
   const page = await visit(yard.customer, pathOf(order));

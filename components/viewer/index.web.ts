@@ -1,0 +1,1 @@
+export { LazyPhotoViewer as PhotoViewer } from './LazyPhotoViewer';
