@@ -1,22 +1,35 @@
 import { JPEG_QUALITY, keptSize } from '../common';
 import type { Camera } from '../device';
 
+/** Closes `bitmap`, and returns a copy at half its size. */
+async function halveBitmap(bitmap: ImageBitmap): Promise<ImageBitmap> {
+  const half = await createImageBitmap(bitmap, {
+    resizeWidth: Math.ceil(bitmap.width / 2),
+    resizeHeight: Math.ceil(bitmap.height / 2),
+  });
+  bitmap.close();
+  return half;
+}
+
 // expo-image-manipulator's web build resamples in JavaScript, which takes seconds a photo.
-async function shrink(file: File): Promise<Uint8Array<ArrayBuffer>> {
-  const upright = await createImageBitmap(file);
+async function resizePhoto(file: File): Promise<Uint8Array<ArrayBuffer>> {
+  let bitmap = await createImageBitmap(file);
   try {
-    const { width, height } = keptSize(upright);
+    const { width, height } = keptSize(bitmap);
+    // Halving avoids aliasing. imageSmoothingQuality would too, but Chromium then caches 130 MB.
+    for (let scale = bitmap.width / width; scale > 2; scale /= 2) {
+      bitmap = await halveBitmap(bitmap);
+    }
     const canvas = new OffscreenCanvas(width, height);
     const context = canvas.getContext('2d');
-    if (!context) throw new Error('The browser gave no canvas to draw on');
+    if (!context) throw new Error(`No 2D context for a canvas of ${width}×${height} px`);
     context.fillStyle = 'white';
     context.fillRect(0, 0, width, height);
-    context.imageSmoothingQuality = 'high';
-    context.drawImage(upright, 0, 0, width, height);
+    context.drawImage(bitmap, 0, 0, width, height);
     const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
     return new Uint8Array(await jpeg.arrayBuffer());
   } finally {
-    upright.close();
+    bitmap.close();
   }
 }
 
@@ -39,7 +52,7 @@ export const camera: Camera = {
       });
       if (source === 'camera') input.setAttribute('capture', 'environment');
       input.onchange = input.oncancel = () => {
-        resolve(Array.from(input.files ?? [], (file) => () => shrink(file)));
+        resolve(Array.from(input.files ?? [], (file) => () => resizePhoto(file)));
         input.remove();
       };
       document.body.append(input);
