@@ -1,10 +1,11 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type RefObject, useEffect, useState } from 'react';
 import {
   ActivityIndicator,
   FlatList,
   type ListRenderItem,
   RefreshControl,
   StyleSheet,
+  View,
 } from 'react-native';
 import { gap, tones } from '@/constants/design';
 import type { PagedQuery } from '@/lib/query-cache';
@@ -18,7 +19,14 @@ interface PagedListProps<Item> {
   items: Item[];
   renderItem: ListRenderItem<Item>;
   empty: PlacardProps;
-  ref?: Ref<FlatList<Item>>;
+  ref?: RefObject<FlatList<Item> | null>;
+}
+
+const SCROLL_RETRY_DELAY_MS = 80;
+
+/** FlatList omits a container's `gap` from its offset estimates, and then renders the wrong rows. */
+function RowSeparator(): ReactElement {
+  return <View style={styles.separator} />;
 }
 
 /** A list with all of its states: loading, failed, empty, stale and loading more. */
@@ -28,11 +36,36 @@ export function PagedList<Item extends { id: string }>({
   empty,
   ...list
 }: PagedListProps<Item>): ReactElement {
-  const [pulled, setPulled] = useState(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [itemCountAtEnd, setItemCountAtEnd] = useState<number | null>(null);
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
 
-  function pull(): void {
-    setPulled(true);
-    void query.refetch().finally(() => setPulled(false));
+  // fetchNextPage and a refetch cancel each other, so the next page waits until the query is idle.
+  const shouldFetchNextPage =
+    itemCountAtEnd === items.length && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (shouldFetchNextPage) void fetchNextPage();
+  }, [shouldFetchNextPage, fetchNextPage]);
+
+  function refreshList(): void {
+    setIsRefreshing(true);
+    void query.refetch().finally(() => setIsRefreshing(false));
+  }
+
+  /** FlatList cannot scroll to an unmeasured row, so this scrolls towards it until it is rendered. */
+  function retryScrollToIndex({
+    index,
+    averageItemLength,
+  }: {
+    index: number;
+    averageItemLength: number;
+  }): void {
+    list.ref?.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+    setTimeout(() => {
+      const flatList = list.ref?.current;
+      const itemCount = flatList?.props.data?.length ?? 0;
+      if (index < itemCount) flatList?.scrollToIndex({ index, animated: false });
+    }, SCROLL_RETRY_DELAY_MS);
   }
 
   return (
@@ -43,15 +76,22 @@ export function PagedList<Item extends { id: string }>({
             {...list}
             data={items}
             keyExtractor={({ id }) => id}
-            windowSize={9}
+            initialNumToRender={5}
+            maxToRenderPerBatch={4}
+            windowSize={5}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[readable, styles.items]}
             refreshControl={
-              <RefreshControl refreshing={pulled} onRefresh={pull} tintColor={tones.gold.ink} />
+              <RefreshControl
+                refreshing={isRefreshing}
+                onRefresh={refreshList}
+                tintColor={tones.gold.ink}
+              />
             }
-            onEndReached={() =>
-              query.hasNextPage && !query.isFetchingNextPage && void query.fetchNextPage()
-            }
+            onEndReachedThreshold={3}
+            onEndReached={() => setItemCountAtEnd(items.length)}
+            onScrollToIndexFailed={retryScrollToIndex}
+            ItemSeparatorComponent={RowSeparator}
             ListEmptyComponent={<Placard {...empty} />}
             ListFooterComponent={
               query.isFetchingNextPage ? (
@@ -67,5 +107,6 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  items: { flexGrow: 1, gap: gap.ms, paddingTop: gap.ms, paddingBottom: gap.lg },
+  separator: { height: gap.ms },
+  items: { flexGrow: 1, paddingTop: gap.ms, paddingBottom: gap.lg },
 });

@@ -1,6 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { type FlatList, StyleSheet, View } from 'react-native';
-import { AppText, Column, PagedList, PillButton, type PlacardProps } from '@/components/core';
+import useLatestCallback from 'use-latest-callback';
+import { PagedList, PillButton, type PlacardProps } from '@/components/core';
 import { type Decision, DecisionSheet } from '@/components/decisions';
 import { gap, measure } from '@/constants/design';
 import { countOf, type InboxOrder, type InboxSegment, isOffered } from '@/domain';
@@ -10,9 +11,8 @@ import { type InboxFilter, isNarrowed } from '@/lib/inbox';
 import { openOrder } from '@/lib/navigation';
 import { useWorkspace } from '@/lib/workspace';
 import { BatchFooter } from './BatchFooter';
-import { CardButtons } from './CardButtons';
-import { InboxCard } from './InboxCard';
 import { InboxHeader } from './InboxHeader';
+import { InboxListItem } from './InboxListItem';
 import { ReviewPane } from './ReviewPane';
 import type { InboxRow } from './rows';
 import { useCursor } from './useCursor';
@@ -46,7 +46,7 @@ export function Inbox(): ReactElement {
   const [filter, setFilter] = useState<InboxFilter>({ segment: 'new', sort: 'planned', q: '' });
   const [selecting, setSelecting] = useState(false);
   const [decision, setDecision] = useState<Decision | null>(null);
-  const { query, rows, arrivals, sortIn } = useInboxRows(filter);
+  const { query, rows, arrivals, mergeArrivals } = useInboxRows(filter);
   const selection = useSelection(query, selecting);
   const cursor = useCursor(rows, list, desk);
   const review = desk ? cursor.moveTo : openOrder;
@@ -71,31 +71,21 @@ export function Inbox(): ReactElement {
     cursor.reset();
   }
 
+  const handlePress = useLatestCallback((order: InboxOrder) =>
+    selecting ? tick(order) : review(order.id),
+  );
+  const handleAccepted = useLatestCallback(cursor.passOver);
+
   function renderRow({ item: row }: { item: InboxRow }): ReactElement {
-    const { id, order, heading } = row;
     return (
-      <Column gap="sm">
-        {heading && (
-          <AppText variant="label" role="heading" ink={heading === 'Overdue' ? 'amber' : 'muted'}>
-            {heading}
-          </AppText>
-        )}
-        <InboxCard
-          order={order}
-          current={id === cursor.orderId}
-          ticked={selecting ? selection.has(order) : undefined}
-          onPress={() => (selecting ? tick(order) : review(id))}
-        >
-          {!selecting && (
-            <CardButtons
-              row={row}
-              onReview={() => review(id)}
-              onDecide={(kind) => setDecision({ kind, order })}
-              onAccepted={() => cursor.passOver(id)}
-            />
-          )}
-        </InboxCard>
-      </Column>
+      <InboxListItem
+        {...row}
+        isCurrent={row.id === cursor.orderId}
+        isSelected={selecting ? selection.has(row.order) : undefined}
+        onPress={handlePress}
+        onDecide={setDecision}
+        onAccepted={handleAccepted}
+      />
     );
   }
 
@@ -123,7 +113,9 @@ export function Inbox(): ReactElement {
                 look="gold"
                 icon="move-to-inbox"
                 label={`Show ${countOf(arrivals.length, 'new order')}`}
-                onPress={() => list.current?.scrollToIndex({ index: sortIn(), animated: false })}
+                onPress={() =>
+                  list.current?.scrollToIndex({ index: mergeArrivals(), animated: false })
+                }
               />
             </View>
           )}

@@ -70,7 +70,29 @@ test('scrolling to the end loads the next page', async ({ yard, visit }) => {
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
     expect(await card(page, lastOrder).count()).toBe(1);
-  }).toPass({ intervals: [200] });
+  }).toPass({ intervals: [200], timeout: 30_000 });
+});
+
+test('an order that moves up from the next page is not announced as new', async ({
+  yard,
+  visit,
+}) => {
+  const firstOrder = await place(yard.customer, yardOrder({ plannedTime: inHours(1) }));
+  await times(50, () => place(yard.customer));
+  const page = await visit(yard.manager);
+  await press(card(page, firstOrder), 'Accept');
+  await expect(card(page, firstOrder)).toHaveCount(0);
+  expect(await button(page, 'Show 1 new order').count()).toBe(0);
+});
+
+test('a new order far down the list can be scrolled to', async ({ yard, visit }) => {
+  await times(45, () => place(yard.customer));
+  const page = await visit(yard.manager);
+  await sees(page, 'Live');
+  await page.getByRole('article').first().waitFor();
+  const newOrder = await place(yard.customer, yardOrder({ plannedTime: inHours(99) }));
+  await press(page, 'Show 1 new order');
+  await expect(card(page, newOrder)).toBeInViewport();
 });
 
 test('a list restored from the persisted cache is refetched', async ({ yard, visit }) => {
