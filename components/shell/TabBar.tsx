@@ -39,9 +39,11 @@ export function TabBar({ current, onOpen }: TabBarProps): ReactElement {
           <BrandMark size={40} />
           <Column fill>
             <Wordmark variant="heading" />
-            <AppText variant="caption" ink="muted" numberOfLines={2}>
-              {companyName}
-            </AppText>
+            {companyName !== 'GateTally' && (
+              <AppText variant="caption" ink="muted" numberOfLines={2}>
+                {companyName}
+              </AppText>
+            )}
           </Column>
         </Row>
       )}
