@@ -10,7 +10,7 @@ export function characterCount(text: string): number {
   return Array.from(text).length;
 }
 
-function tidyText(typed: string): string {
+function normalizeText(typed: string): string {
   const blank = plainCharacters(typed).trim() === '';
   return blank ? '' : typed.normalize('NFC').replace(/\r\n?/g, '\n').trim();
 }
@@ -42,7 +42,7 @@ export function readText(
   typed: string | null | undefined,
   limit: number = LIMITS.textLength,
 ): Reading<string> {
-  const value = tidyText(typed ?? '');
+  const value = normalizeText(typed ?? '');
   return characterCount(value) > limit ? { problem: `Use at most ${limit} characters` } : { value };
 }
 

@@ -13,7 +13,7 @@ import type {
   ReleaseForm,
 } from '@/domain';
 import { answerOf } from './api';
-import { ORDERS, refetch, rememberOrder } from './order-cache';
+import { ORDERS, refetch, cacheOrder } from './order-cache';
 import { useWorkspace } from './workspace';
 
 export type DriverChoice = Partial<Record<DriverRole, string | null>>;
@@ -54,7 +54,7 @@ export function useOrderActions(): OrderActions {
 
   async function changeOrder(call: Call<Order>): Promise<Order> {
     const order = await change(call);
-    rememberOrder(queryClient, order);
+    cacheOrder(queryClient, order);
     return order;
   }
 

@@ -1,6 +1,6 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { Milestone, Order, Page } from '@/domain';
-import { settle } from '@/domain/orders/settle';
+import { updateDerivedFields } from '@/domain/orders/derived-fields';
 
 /** Every read that a change to any order can outdate has a key that starts with this. */
 export const ORDERS = 'orders';
@@ -17,7 +17,7 @@ export async function refetch(queryClient: QueryClient, queryKey: string[]): Pro
 }
 
 /** Caches `order`, unless the cached copy has a later `updatedAt`. */
-export function rememberOrder(queryClient: QueryClient, order: Order): void {
+export function cacheOrder(queryClient: QueryClient, order: Order): void {
   // Returning undefined skips the update, so an invalidated query stays invalidated.
   queryClient.setQueryData<Order>(orderKey(order.id), (cached) =>
     cached && cached.updatedAt > order.updatedAt ? undefined : order,
@@ -28,7 +28,7 @@ function appendMilestone(order: Order, milestone: Milestone): Order {
   if (order.id !== milestone.orderId) return order;
   if (order.milestones.some(({ id }) => id === milestone.id)) return order;
   const updatedAt = milestone.receivedAt > order.updatedAt ? milestone.receivedAt : order.updatedAt;
-  return settle({ ...order, updatedAt, milestones: [...order.milestones, milestone] });
+  return updateDerivedFields({ ...order, updatedAt, milestones: [...order.milestones, milestone] });
 }
 
 /** Adds a server-confirmed milestone to the cached order and job list, since the refetch may fail. */

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Order, OrderSummary, Shelf } from '@/domain';
 import { answerOf } from './api';
-import { JOBS_KEY, orderKey, ORDERS, rememberOrder } from './order-cache';
+import { JOBS_KEY, orderKey, ORDERS, cacheOrder } from './order-cache';
 import { type PagedQuery, usePages } from './query-cache';
 import { useWorkspace } from './workspace';
 
@@ -40,7 +40,7 @@ export function useJobs(): PagedQuery<Order> {
   const { api, queryClient } = useWorkspace();
   return usePages(JOBS_KEY, async (cursor) => {
     const page = await answerOf(api.jobs.$get({ query: { cursor } }));
-    for (const order of page.items) rememberOrder(queryClient, order);
+    for (const order of page.items) cacheOrder(queryClient, order);
     return page;
   });
 }

@@ -17,7 +17,7 @@ import { useSession } from '@/store/session';
 import { isPassing, NoAnswer } from './api';
 import type { LocalStore } from './device/device';
 
-const KEPT_FOR = 14 * DAY;
+const CACHE_MAX_AGE = 14 * DAY;
 
 export type PersistOptions = Omit<PersistQueryClientOptions, 'queryClient'>;
 export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
@@ -29,7 +29,7 @@ export function createQueryClient(): QueryClient {
       queries: {
         networkMode: 'always',
         staleTime: MINUTE / 2,
-        gcTime: KEPT_FOR,
+        gcTime: CACHE_MAX_AGE,
         retry: (failures, error) =>
           failures < 1 && isPassing(error) && !(error instanceof NoAnswer),
       },
@@ -44,7 +44,7 @@ const DEHYDRATE_OPTIONS: DehydrateOptions = {
     state.data !== undefined &&
     isPassing(state.error) &&
     !meta?.fleeting &&
-    state.dataUpdatedAt > Date.now() - KEPT_FOR,
+    state.dataUpdatedAt > Date.now() - CACHE_MAX_AGE,
 };
 
 /** Clears each query's error: it belongs to the previous run, and JSON stores an Error as `{}`. */
@@ -64,7 +64,7 @@ export function createPersistOptions(store: LocalStore, userId: string): Persist
     return store.update('cache', userId, () => (signedIn ? json : undefined));
   };
   return {
-    maxAge: KEPT_FOR,
+    maxAge: CACHE_MAX_AGE,
     persister: createAsyncStoragePersister({
       storage: {
         getItem: () => store.read('cache', userId),
@@ -108,7 +108,7 @@ export function usePages<Item>(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     meta: { fleeting },
-    gcTime: fleeting ? 0 : KEPT_FOR,
+    gcTime: fleeting ? 0 : CACHE_MAX_AGE,
   });
 }
 

@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 import type { Session } from '@/store/session';
 import { type ApiClient, createApi } from './api';
 import { cacheMilestone } from './order-cache';
-import { apiCourier } from './outbox/courier';
+import { createOutboxClient } from './outbox/courier';
 import { Logbook } from './outbox/logbook';
 import { Sender } from './outbox/sender';
 import { createPersistOptions, createQueryClient, type PersistOptions } from './query-cache';
@@ -14,7 +14,7 @@ import { endSession } from './session';
 export interface Workspace extends Session, Services {
   api: ApiClient;
   queryClient: QueryClient;
-  cacheKeeping: PersistOptions;
+  persistOptions: PersistOptions;
   logbook: Logbook;
   sender: Sender;
   /** Returns to Sign in and forgets the cached reads. Unsent records stay on the device. */
@@ -24,20 +24,20 @@ export interface Workspace extends Session, Services {
 export function openWorkspace(services: Services, session: Session): Workspace {
   const { store } = services.device;
   const queryClient = createQueryClient();
-  const cacheKeeping = createPersistOptions(store, session.viewer.id);
+  const persistOptions = createPersistOptions(store, session.viewer.id);
 
   async function leave(): Promise<void> {
     await endSession(services.device, session);
-    await cacheKeeping.persister.removeClient();
+    await persistOptions.persister.removeClient();
   }
 
   const api = createApi(services, { token: session.token, onRejected: leave });
   const logbook = new Logbook(store, session.viewer.id);
   const sender = new Sender(
     logbook,
-    apiCourier(api, (record) => cacheMilestone(queryClient, record)),
+    createOutboxClient(api, (record) => cacheMilestone(queryClient, record)),
   );
-  return { ...services, ...session, api, queryClient, cacheKeeping, logbook, sender, leave };
+  return { ...services, ...session, api, queryClient, persistOptions, logbook, sender, leave };
 }
 
 export const WorkspaceContext = createContext<Workspace | null>(null);

@@ -27,12 +27,16 @@ import { photoUrlOf } from './urls';
 const UNATTACHED_LIFETIME = 7 * DAY;
 
 /** Writes the bytes of an upload to the path that it is given. */
-type Delivery = (path: string) => Promise<void>;
+type BodyWriter = (path: string) => Promise<void>;
 
-async function writeUpload(root: string, mediaId: string, deliver: Delivery): Promise<PhotoFiles> {
+async function writeUpload(
+  root: string,
+  mediaId: string,
+  writeBody: BodyWriter,
+): Promise<PhotoFiles> {
   const path = join(await incomingFolder(root), mediaId);
   try {
-    await deliver(path);
+    await writeBody(path);
     const files = await developPhoto(path);
     await writePhoto(root, mediaId, files);
     return files;
@@ -51,13 +55,13 @@ function throwStorageError({ log }: Backend, err: unknown): never {
 export async function storePhoto(
   backend: Backend,
   uploader: Viewer,
-  deliver: Delivery,
+  writeBody: BodyWriter,
 ): Promise<{ url: string; sha256: string }> {
   const { db, log, now, rateLimits, settings } = backend;
   await rateLimits.spend({ uploads: uploader.id });
   const id = randomUUID();
   try {
-    const { photo } = await writeUpload(settings.MEDIA_DIR, id, deliver).catch((error: unknown) =>
+    const { photo } = await writeUpload(settings.MEDIA_DIR, id, writeBody).catch((error: unknown) =>
       throwStorageError(backend, error),
     );
     const sha256 = hash('sha256', photo);

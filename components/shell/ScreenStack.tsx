@@ -1,7 +1,7 @@
 import { router, Stack, usePathname, useSegments } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTheme } from 'react-native-paper';
-import { stayInTouch } from '@/lib/live/stay-in-touch';
+import { startLiveSync } from '@/lib/live/sync';
 import { openCapture, openOrder } from '@/lib/navigation';
 import { recoverShot } from '@/lib/outbox/shots';
 import { useMe } from '@/lib/people';
@@ -21,7 +21,7 @@ export function ScreenStack(): ReactElement {
   const [landed, setLanded] = useState(false);
   if (!landed && group === '(yard)' && path !== '/') setLanded(true);
 
-  useEffect(() => stayInTouch(workspace), [workspace]);
+  useEffect(() => startLiveSync(workspace), [workspace]);
   useEffect(() => {
     if (!landed) return;
     const { heldLink } = useSession.getState();

@@ -14,12 +14,12 @@ interface WorkspaceProviderProps {
 export function WorkspaceProvider({ session, children }: WorkspaceProviderProps): ReactElement {
   const services = useServices();
   const [workspace] = useState(() => openWorkspace(services, session));
-  const { queryClient, cacheKeeping, logbook, device } = workspace;
+  const { queryClient, persistOptions, logbook, device } = workspace;
   return (
     <WorkspaceContext value={workspace}>
       <PersistQueryClientProvider
         client={queryClient}
-        persistOptions={cacheKeeping}
+        persistOptions={persistOptions}
         onSuccess={() => Promise.all([logbook.list(), restoreClock(device.store)])}
       >
         <YardGate>{children}</YardGate>

@@ -6,7 +6,7 @@ import { Refusal } from '../refusal';
 import type { Instant } from '../time';
 import type { Yard } from '../yard';
 import type { Order } from './order';
-import { settle } from './settle';
+import { updateDerivedFields } from './derived-fields';
 
 /** Who is acting and when: all that a rule needs from the world outside. */
 export interface Act {
@@ -45,7 +45,12 @@ export function amend(
   subjectId: string | null = null,
 ): Order {
   const entry = { at: now, actorId: actor.id, actorName: actor.displayName, text: deed, subjectId };
-  return settle({ ...order, ...patch, updatedAt: now, activity: [...order.activity, entry] });
+  return updateDerivedFields({
+    ...order,
+    ...patch,
+    updatedAt: now,
+    activity: [...order.activity, entry],
+  });
 }
 
 export function tell(to: Notice['to'], order: Order, title: string, news: string): Notice {

@@ -134,18 +134,18 @@ export function declineOrder(order: Order, act: Act, form: DeclineForm): Change 
   const suggestedTime = form.suggestedTime
     ? fieldValue('suggestedTime', readPlannedTime(form.suggestedTime, act.now))
     : null;
-  const deed = `declined the order: “${reason}”`;
+  const activityText = `declined the order: “${reason}”`;
   const suggestionText = suggestedTime
     ? `. A better time: ${formatYardTime(suggestedTime, act.yard.timeZone)}`
     : '';
   return {
-    order: end(order, act, { declined: true, reason, suggestedTime }, deed),
+    order: end(order, act, { declined: true, reason, suggestedTime }, activityText),
     notices: [
       tell(
         order.customerId,
         order,
         'Order declined',
-        `${act.actor.displayName} ${deed}${suggestionText}`,
+        `${act.actor.displayName} ${activityText}${suggestionText}`,
       ),
     ],
   };

@@ -5,7 +5,7 @@ import { cacheMilestone } from '../order-cache';
 import { updatePersistedCache } from '../query-cache';
 import type { Services } from '../services';
 import { sessionOf } from '../session';
-import { apiCourier } from './courier';
+import { createOutboxClient } from './courier';
 import { Logbook } from './logbook';
 import { Sender } from './sender';
 
@@ -34,6 +34,6 @@ export async function sendInBackground(services: Services): Promise<void> {
     ).catch(console.warn);
   }
 
-  const courier = apiCourier(createApi(services, { token }), updateCaches);
-  await new Sender(new Logbook(store, userId), courier).flush();
+  const client = createOutboxClient(createApi(services, { token }), updateCaches);
+  await new Sender(new Logbook(store, userId), client).flush();
 }

@@ -9,7 +9,7 @@ export interface Courier {
   isReachable: () => Promise<boolean>;
 }
 
-export function apiCourier(
+export function createOutboxClient(
   api: ApiClient,
   onRecorded?: (record: Milestone) => Promise<void> | void,
 ): Courier {

@@ -5,8 +5,8 @@ import {
 import { expect, onTestFinished, vi } from 'vitest';
 import { turnOf } from '@/domain';
 import { NoAnswer } from '@/lib/api';
-import { stayInTouch } from '@/lib/live/stay-in-touch';
-import { cacheMilestone, JOBS_KEY, orderKey, rememberOrder } from '@/lib/order-cache';
+import { startLiveSync } from '@/lib/live/sync';
+import { cacheMilestone, JOBS_KEY, orderKey, cacheOrder } from '@/lib/order-cache';
 import { sendInBackground } from '@/lib/outbox/background';
 import { restoreSession } from '@/lib/session';
 import { openWorkspace } from '@/lib/workspace';
@@ -27,13 +27,13 @@ async function restoreWorkspace(services) {
   const workspace = openWorkspace(services, useSession.getState().session);
   await persistQueryClientRestore({
     queryClient: workspace.queryClient,
-    ...workspace.cacheKeeping,
+    ...workspace.persistOptions,
   });
   return workspace;
 }
 
-function persistCache({ queryClient, cacheKeeping }) {
-  return persistQueryClientSave({ queryClient, ...cacheKeeping });
+function persistCache({ queryClient, persistOptions }) {
+  return persistQueryClientSave({ queryClient, ...persistOptions });
 }
 
 /** Assigns an order to the stacker driver and caches it on their device. */
@@ -42,7 +42,7 @@ async function createCachedJob(yard, form = yardOrder()) {
   const outbox = outboxOf(yard.stacker);
   const workspace = await restoreWorkspace(outbox.services);
   const { queryClient } = workspace;
-  rememberOrder(queryClient, order);
+  cacheOrder(queryClient, order);
   queryClient.setQueryData(JOBS_KEY, {
     pages: [{ items: [order], nextCursor: null }],
     pageParams: [null],
@@ -75,7 +75,7 @@ test('a gate-in sent by the background task updates the cache of a mounted app',
   yard,
 }) => {
   const { order, outbox, workspace, queryClient } = await createCachedJob(yard);
-  onTestFinished(stayInTouch(workspace));
+  onTestFinished(startLiveSync(workspace));
   await queueGateIn(outbox, order);
 
   await sendInBackground(outbox.services);
@@ -101,7 +101,7 @@ test('a response that predates a confirmed milestone does not overwrite it', asy
   const { order, queryClient } = await createCachedJob(yard);
   cacheMilestone(queryClient, await record(yard.stacker, order, 'gate_in'));
 
-  rememberOrder(queryClient, order);
+  cacheOrder(queryClient, order);
 
   expect(queryClient.getQueryData(orderKey(order.id))).toMatchObject({ status: 'completed' });
 });
@@ -110,7 +110,7 @@ test('an outdated response leaves an invalidated order invalidated', async ({ ya
   const { order, queryClient } = await createCachedJob(yard);
   await queryClient.invalidateQueries();
 
-  rememberOrder(queryClient, { ...order, updatedAt: '2020-01-01T00:00:00.000Z' });
+  cacheOrder(queryClient, { ...order, updatedAt: '2020-01-01T00:00:00.000Z' });
 
   expect(queryClient.getQueryState(orderKey(order.id))).toMatchObject({ isInvalidated: true });
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApi } from '@/lib/api';
 import { now } from '@/lib/clock';
-import { apiCourier } from '@/lib/outbox/courier';
+import { createOutboxClient } from '@/lib/outbox/courier';
 import { blankRecord } from '@/lib/outbox/local-record';
 import { Logbook } from '@/lib/outbox/logbook';
 import { Sender } from '@/lib/outbox/sender';
@@ -38,7 +38,7 @@ export function outboxOf(person: Caller, device = newDevice(person.token)) {
     },
   };
   const logbook = new Logbook(device.store, person.id);
-  const courier = apiCourier(createApi(services, { token: person.token }));
+  const courier = createOutboxClient(createApi(services, { token: person.token }));
   const sender = new Sender(logbook, courier, async (pause) => void pauses.push(pause));
   const stored = async (id: string) => (await logbook.list()).find((record) => record.id === id);
 

@@ -15,7 +15,7 @@ import { openSocket } from './socket';
 const SEND_INTERVAL = 30_000;
 
 /** Keeps the screens current and the outbox moving for as long as someone is signed in. */
-export function stayInTouch(workspace: Workspace): Unsubscribe {
+export function startLiveSync(workspace: Workspace): Unsubscribe {
   const { apiUrl, token, viewer, device, pushGateway, queryClient, sender } = workspace;
   const refreshAll = refresher(queryClient, []);
   const refreshOrders = refresher(queryClient, [ORDERS]);

@@ -2,7 +2,7 @@ import { QueryObserver } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { expect, test, vi } from 'vitest';
 import { HOUR } from '@/domain';
-import { stayInTouch } from '@/lib/live/stay-in-touch';
+import { startLiveSync } from '@/lib/live/sync';
 import { ORDERS } from '@/lib/order-cache';
 import { openWorkspace } from '@/lib/workspace';
 import { stacker } from '../../domain/story';
@@ -21,7 +21,7 @@ function signIn() {
   const services = { apiUrl: 'https://yard.example.com/api', fetch: noSignal, device };
   const workspace = openWorkspace(services, { token: 'secret', viewer: stacker });
   const flush = vi.spyOn(workspace.sender, 'flush');
-  return { ...workspace, flush, stop: stayInTouch(workspace) };
+  return { ...workspace, flush, stop: startLiveSync(workspace) };
 }
 
 test.each([

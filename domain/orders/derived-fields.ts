@@ -34,7 +34,7 @@ function countStepsDone(order: Order): number {
 }
 
 /** Works out every field that follows from an order's drivers, records and faults. */
-export function settle(order: Order): Order {
+export function updateDerivedFields(order: Order): Order {
   const progress = { opType: order.opType, stepsDone: countStepsDone(order) };
   const drivers = fitCrew(order.drivers, progress);
   const next = nextMilestone(progress);
