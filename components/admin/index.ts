@@ -1,2 +1,3 @@
 export * from './PersonCard';
 export * from './PriceTable';
+export { RoleSheet } from './RoleSheet';

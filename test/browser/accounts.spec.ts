@@ -126,6 +126,18 @@ test('the admin gives a role, which signs that person out, and hands over their 
   ]);
 });
 
+test('the role sheet stays open when search results replace the list', async ({ yard, visit }) => {
+  const page = await visit(yard.admin, '/people', { before: (page) => page.clock.install() });
+  await sees(page, 'Tess Trucker');
+  await page.clock.pauseAt(Date.now() + 5_000);
+  await field(page, 'Search').fill('cora');
+  await button(page, /^Cora Customer/).dispatchEvent('click');
+  await page.clock.resume();
+
+  await expect(page.getByText('Tess Trucker')).toHaveCount(0);
+  await expect(button(page, 'Save role')).toBeVisible();
+});
+
 test('the admin sets, changes and clears a price', async ({ yard, visit }) => {
   const page = await visit(yard.admin);
   const pair = button(page.getByRole('group', { name: '45HQ' }), /^Empty storage/);
