@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, FooterBar, PillButton, Row } from '@/components/core';
 import { type Decision, DecisionSheet } from '@/components/decisions';
-import { faultBlock, manages, nextMilestone, type Order, owns } from '@/domain';
+import { faultBlock, manages, mustAnswerRepair, nextMilestone, type Order } from '@/domain';
 import { useJustMoved } from '@/hooks/useJustMoved';
 import { useUnsentRecords } from '@/hooks/useLocalRecords';
 import { useShortcuts } from '@/hooks/useShortcuts';
@@ -29,9 +29,8 @@ export function NextStepFooter({ order, onDecided }: NextStepFooterProps): React
   );
 
   const [main, ...others] = offers;
-  const mustAnswerRepair = owns(viewer, order) && order.repairToAnswer;
   const gateBlock =
-    nextMilestone(order) === 'gate_out' && !mustAnswerRepair
+    nextMilestone(order) === 'gate_out' && !mustAnswerRepair(viewer, order)
       ? faultBlock(order.faults, 'Gate-out')
       : null;
   const [unsent] = useUnsentRecords(order.id);

@@ -2,6 +2,7 @@ import {
   isInYard,
   manages,
   missingDrivers,
+  mustAnswerRepair,
   nextMilestone,
   type Order,
   owns,
@@ -19,7 +20,7 @@ export function describeUnsentRecord({ state, type }: LocalRecord): string {
 
 /** One line on what comes next for an order. Null when nothing does. */
 export function describeNextStep(order: Order, viewer: Viewer): string | null {
-  if (owns(viewer, order) && order.repairToAnswer) return 'Next, approve or reject the repair';
+  if (mustAnswerRepair(viewer, order)) return 'Next, approve or reject the repair';
   const [missingRole] = missingDrivers(order);
   const next = nextMilestone(order);
   switch (order.status) {

@@ -67,6 +67,10 @@ export function serviceName(order: Pick<OrderSummary, 'opType'>): string {
   return order.opType ? OP_NAMES[order.opType] : KIND_NAMES.trucking;
 }
 
+export function mustAnswerRepair(viewer: Viewer, order: OrderSummary): boolean {
+  return owns(viewer, order) && order.repairToAnswer;
+}
+
 /** The decision on this order that waits for the person looking, if one does. */
 export function decisionDue(order: OrderSummary, viewer: Viewer): string | null {
   if (owns(viewer, order)) {
